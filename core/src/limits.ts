@@ -1,0 +1,31 @@
+/** Every maximum that an input is held to. Text lengths count characters as a reader does. */
+export const LIMITS = {
+  email: 254,
+  handleMin: 3,
+  handleMax: 20,
+  displayName: 60,
+  friends: 2_500,
+  pendingRequests: 2_500,
+  blockedOrHidden: 5_000,
+
+  plans: 5_000,
+  tripDays: 90,
+  planNote: 200,
+  peoplePerList: 5_000,
+  groupsPerPlan: 200,
+  timelineDays: 1_097,
+
+  placeQuery: 200,
+  calendarLocation: 1_000,
+
+  tips: 5_000,
+  venueName: 120,
+  tipNote: 280,
+
+  groupName: 60,
+  proposalTitle: 80,
+  proposalWindowDays: 120,
+  proposalLengthDays: 14,
+
+  pingsPerDay: 3,
+} as const;
