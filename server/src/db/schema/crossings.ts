@@ -1,0 +1,46 @@
+import type { Span } from '@timeline/core/spans';
+import type { CrossingLevel } from '@timeline/core/timeline/schemas';
+import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { CASCADE } from './columns';
+import { users } from './users';
+
+/** `userA` is the lower id and owns `planA`. */
+export const crossings = pgTable(
+  'crossings',
+  {
+    id: text().primaryKey(),
+    userA: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    userB: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    planA: uuid().notNull(),
+    planB: uuid().notNull(),
+    level: text().$type<CrossingLevel>().notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    spans: jsonb().$type<Span[]>().notNull(),
+  },
+  (table) => [index('crossings_user_a').on(table.userA), index('crossings_user_b').on(table.userB)],
+);
+
+/** Every day of a crossing-only plan that a friend has been shown. It outlives the crossing and the plan. */
+export const disclosures = pgTable(
+  'disclosures',
+  {
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    friendId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    planId: uuid().notNull(),
+    placeId: text().notNull(),
+    spans: jsonb().$type<Span[]>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.planId, table.friendId] }),
+    index('disclosures_friend').on(table.friendId),
+  ],
+);

@@ -1,0 +1,43 @@
+import type { AlertSwitches } from '@timeline/core/people/schemas';
+import { boolean, index, jsonb, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bytes, CASCADE, WITH_ZONE } from './columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().unique(),
+  /** Null until onboarding. */
+  handle: text().unique(),
+  displayName: text().notNull().default(''),
+  /** Changes with each new photo, so that its address does too. */
+  photoId: uuid(),
+  birthdayDay: smallint(),
+  birthdayMonth: smallint(),
+  colourPairId: text().notNull(),
+  plusOwned: boolean().notNull().default(false),
+  inviteCode: text().notNull().unique('users_invite_code_unique'),
+  alertSwitches: jsonb()
+    .$type<AlertSwitches>()
+    .notNull()
+    .default({ cityCrossings: true, countryCrossings: true, pings: true, requests: true, groupTrips: true }),
+  createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
+});
+
+export const photos = pgTable('photos', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, CASCADE),
+  full: bytes().notNull(),
+  thumbnail: bytes().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    expiresAt: timestamp(WITH_ZONE).notNull(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);
