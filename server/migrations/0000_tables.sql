@@ -4,6 +4,7 @@ CREATE TABLE "alerts" (
 	"type" text NOT NULL,
 	"friend_id" uuid NOT NULL,
 	"subject_id" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
 	"plan_id" uuid,
 	"batch_id" uuid NOT NULL,
 	"silent" boolean NOT NULL,

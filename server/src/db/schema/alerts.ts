@@ -4,7 +4,7 @@ import { boolean, index, integer, pgTable, text, timestamp, uniqueIndex, uuid } 
 import { CASCADE, WITH_ZONE } from './columns';
 import { users } from './users';
 
-/** The list of alerts and the outbox in one. It holds no text: that is built when an alert is read or sent. */
+/** The list of alerts and the outbox in one. Its text is built when it is read or sent. */
 export const alerts = pgTable(
   'alerts',
   {
@@ -19,6 +19,8 @@ export const alerts = pgTable(
       .references(() => users.id, CASCADE),
     /** The crossing, ping, group or proposal. One subject alerts a person once. */
     subjectId: text().notNull(),
+    /** A ping's words, a group's name or a proposal's title. */
+    detail: text().notNull().default(''),
     /** For a crossing, the alerted person's own plan. */
     planId: uuid(),
     /** Shared by the alerts of one write, which arrive as one notification. */
