@@ -19,3 +19,7 @@ export type Place = z.infer<typeof placeSchema>;
 
 export const placesByIdSchema = z.record(z.string(), placeSchema);
 export type PlacesById = z.infer<typeof placesByIdSchema>;
+
+/** A city found by search. `matched` is the district or island that was typed: Brooklyn, for New York City. */
+export const placeResultSchema = placeSchema.extend({ matched: z.string().optional() });
+export type PlaceResult = z.infer<typeof placeResultSchema>;

@@ -1,0 +1,70 @@
+import { keyOf } from './name-keys';
+import type { Settlement } from './settlements';
+import { TextTable } from './text-table';
+
+/** A country ("US"), region ("US.TX") or county ("US.TX.277"). */
+export interface Area {
+  code: string;
+  name: string;
+  keys: string[];
+}
+
+export interface Areas {
+  /** A place's country, region and county, as far as they are known. */
+  around(place: Settlement): (Area | undefined)[];
+  /** The countries and regions that go by this name or abbreviation. */
+  named(key: string): Area[];
+}
+
+/** Everyday names that the sources lack. */
+const OTHER_NAMES: Record<string, string[]> = {
+  AE: ['UAE', 'Emirates'],
+  CD: ['DR Congo', 'DRC', 'Democratic Republic of the Congo'],
+  CI: ['Ivory Coast'],
+  CN: ['PRC', 'Peoples Republic of China'],
+  CZ: ['Czech Republic', 'Česká republika'],
+  GB: ['Great Britain', 'Britain'],
+  KR: ['Korea', 'Republic of Korea'],
+  MM: ['Burma'],
+  NL: ['Holland'],
+  RU: ['Russian Federation'],
+  TR: ['Turkey'],
+  US: ['America', 'United States of America'],
+  'MX.09': ['CDMX', 'DF'],
+};
+
+export const isCountry = (area: Area): boolean => area.code.length === 2;
+
+export function readAreas(): Areas {
+  const table = new TextTable('areas');
+  const areas = new Map<string, Area | undefined>();
+
+  function areaAt(row: number): Area {
+    const [code = '', name = '', keys = ''] = table.cells(row);
+    return { code, name, keys: [...keys.split(' '), ...(OTHER_NAMES[code] ?? []).map(keyOf)] };
+  }
+
+  function withCode(code: string): Area | undefined {
+    if (!areas.has(code)) {
+      const { from, to } = table.rowsStartingWith(`${code}\t`);
+      areas.set(code, from < to ? areaAt(from) : undefined);
+    }
+    return areas.get(code);
+  }
+
+  let byKey: Map<string, Area[]> | undefined;
+  function indexByKey(): Map<string, Area[]> {
+    const index = new Map<string, Area[]>();
+    for (let row = 0; row < table.rowCount; row++) {
+      const area = areaAt(row);
+      if (area.code.split('.').length > 2) continue;
+      for (const key of area.keys) index.set(key, [...(index.get(key) ?? []), area]);
+    }
+    return index;
+  }
+
+  return {
+    around: ({ admin }) => [1, 2, 3].map((depth) => withCode(admin.slice(0, depth).join('.'))),
+    named: (key) => (byKey ??= indexByKey()).get(key) ?? [],
+  };
+}

@@ -1,0 +1,98 @@
+import { keysOf, NameKind } from './name-keys';
+import type { Settlements } from './settlements';
+import { TextTable } from './text-table';
+import { typoFinder, type TypoFinder } from './typos';
+
+/** A place that goes by some name, and how likely it is to be the one meant. */
+export interface Hit {
+  row: number;
+  kind: NameKind;
+  score: number;
+  /** The island or district that was named, where the place only stands for it. */
+  covers?: string;
+}
+
+export interface Names {
+  exactly(key: string): Hit[];
+  /** The best few among the names that start so. */
+  startingWith(prefix: string, count: number): Hit[];
+  nearSpellings: TypoFinder;
+}
+
+const KIND_PENALTIES: Record<NameKind, number> = {
+  [NameKind.own]: 0,
+  [NameKind.head]: 0.3,
+  [NameKind.alternate]: 0.8,
+  [NameKind.tail]: 1.6,
+  [NameKind.airport]: 2.2,
+  [NameKind.majorAirportCode]: 1,
+  [NameKind.airportCode]: 1.5,
+};
+// Nearly any three letters start some city's name in some language.
+const UNFINISHED_ALTERNATE_PENALTY = 0.9;
+const LEAST_WEIGHT_FOR_TYPOS = 4;
+const LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES = 5.6;
+
+export function readNames({ weights, corrections }: Settlements): Names {
+  const table = new TextTable('names');
+  const rows = table.wholeNumbers(1);
+  const kinds = Uint8Array.from(table.wholeNumbers(2));
+
+  const hit = (row: number, kind: NameKind): Hit => ({
+    row,
+    kind,
+    score: weights[row]! - KIND_PENALTIES[kind],
+  });
+  const hitAt = (line: number): Hit => hit(rows[line]!, kinds[line] as NameKind);
+
+  const curated = new Map<string, Hit[]>();
+  const file = (name: string, found: Hit): void =>
+    keysOf(name).forEach((key) => curated.set(key, [...(curated.get(key) ?? []), found]));
+  for (const [row, { name, aliases, covers }] of corrections) {
+    file(name, hit(row, NameKind.own));
+    for (const alias of aliases) file(alias, hit(row, NameKind.head));
+    for (const part of covers) file(part, { ...hit(row, NameKind.alternate), covers: part });
+  }
+  const curatedKeys = [...curated.keys()];
+
+  const unfinishedScores = new Float32Array(table.rowCount);
+  const forgivingKeys = [...curatedKeys];
+  for (let line = 0; line < table.rowCount; line++) {
+    const { row, kind, score } = hitAt(line);
+    if (kind > NameKind.airport) continue;
+    const isOwn = kind <= NameKind.head;
+    unfinishedScores[line] = score - (isOwn ? 0 : UNFINISHED_ALTERNATE_PENALTY);
+    if (kind > NameKind.alternate) continue;
+    if (weights[row]! >= (isOwn ? LEAST_WEIGHT_FOR_TYPOS : LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES)) {
+      forgivingKeys.push(table.cells(line)[0]!);
+    }
+  }
+
+  return {
+    exactly(key) {
+      const { from, to } = table.rowsStartingWith(`${key}\t`);
+      const hits = [...(curated.get(key) ?? [])];
+      for (let line = from; line < to; line++) hits.push(hitAt(line));
+      return hits;
+    },
+
+    startingWith(prefix, count) {
+      const { from, to } = table.rowsStartingWith(prefix);
+      const scores = unfinishedScores.slice(from, to).sort();
+      const least = Math.max(scores.at(-count) ?? 0, Number.MIN_VALUE);
+      const hits = curatedKeys
+        .filter((key) => key.startsWith(prefix))
+        .flatMap((key) => curated.get(key) ?? [])
+        .map((found) => ({
+          ...found,
+          score: found.score - (found.kind === NameKind.own ? 0 : UNFINISHED_ALTERNATE_PENALTY),
+        }));
+      for (let line = from; line < to; line++) {
+        if (unfinishedScores[line]! >= least) hits.push({ ...hitAt(line), score: unfinishedScores[line]! });
+      }
+      return hits;
+    },
+
+    nearSpellings: typoFinder(forgivingKeys),
+  };
+}
