@@ -11,7 +11,8 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
     .on('connect', (client) => client.on('error', ignoreConnectionError));
 }
 
-const orm = (client: pg.Pool | pg.PoolClient): NodePgDatabase => drizzle({ client, casing: 'snake_case' });
+export const orm = (client: pg.Pool | pg.PoolClient): NodePgDatabase =>
+  drizzle({ client, casing: 'snake_case' });
 
 export function databaseOn(pool: pg.Pool): Database {
   const db = orm(pool);

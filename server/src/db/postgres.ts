@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
-import { migrateDatabase } from './migrate';
+import { prepareDatabase, type Prepare } from './migrate';
 import { createPool, databaseOn, ignoreConnectionError } from './pool';
 import type { Store } from './store';
 
@@ -58,13 +58,13 @@ async function checkReachable(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgresStore(connectionString: string): Promise<Store> {
+export async function openPostgresStore(connectionString: string, prepare: Prepare): Promise<Store> {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   // Idle connections are kept for a while because they hold the prepared statements.
   const pool = createPool({ ...config, idleTimeoutMillis: 300_000 });
   try {
     await checkReachable(pool);
-    await migrateDatabase(pool);
+    await prepareDatabase(pool, prepare);
   } catch (error) {
     await pool.end();
     throw error;

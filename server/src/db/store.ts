@@ -1,5 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import { openFolderStore } from './embedded/folder';
+import { migrateDatabase, type Prepare } from './migrate';
 import { openPostgresStore } from './postgres';
 
 /** The database or a transaction on it. */
@@ -18,6 +19,9 @@ export interface StoreLocation {
 }
 
 /** Opens and migrates the PostgreSQL server's database if one is named, else the embedded one. */
-export function openStore({ databaseUrl, dataDir }: StoreLocation): Promise<Store> {
-  return databaseUrl ? openPostgresStore(databaseUrl) : openFolderStore(dataDir);
+export function openStore(
+  { databaseUrl, dataDir }: StoreLocation,
+  prepare: Prepare = migrateDatabase,
+): Promise<Store> {
+  return databaseUrl ? openPostgresStore(databaseUrl, prepare) : openFolderStore(dataDir, prepare);
 }

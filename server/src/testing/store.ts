@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { dirname } from 'node:path';
 import pg from 'pg';
 import { startEngine, storeOnEngine } from '../db/embedded/engine';
-import { knownMigrations } from '../db/migrate';
+import { knownMigrations, migrateDatabase } from '../db/migrate';
 import { openPostgresStore } from '../db/postgres';
 import type { Store } from '../db/store';
 import { serverFile } from '../paths';
@@ -18,7 +18,7 @@ async function migratedTemplate(): Promise<Blob> {
   const file = serverFile(`../node_modules/.cache/test-database/${name}.tar`);
   if (!existsSync(file)) {
     const engine = await startEngine();
-    const store = await storeOnEngine(engine);
+    const store = await storeOnEngine(engine, migrateDatabase);
     const files = await engine.dumpDataDir('none');
     await store.close();
     const unfinished = `${file}.${randomUUID()}`;
@@ -30,7 +30,7 @@ async function migratedTemplate(): Promise<Blob> {
 }
 
 export async function openMemoryStore(): Promise<Store> {
-  return storeOnEngine(await startEngine({ loadDataDir: await migratedTemplate() }));
+  return storeOnEngine(await startEngine({ loadDataDir: await migratedTemplate() }), migrateDatabase);
 }
 
 async function runOnServer(serverUrl: string, statement: string): Promise<void> {
@@ -52,6 +52,6 @@ export async function createTestDatabase(serverUrl = TEST_DATABASE_URL!) {
 export async function openTestStore(): Promise<Store> {
   if (!TEST_DATABASE_URL) return openMemoryStore();
   const { url, drop } = await createTestDatabase();
-  const store = await openPostgresStore(url);
+  const store = await openPostgresStore(url, migrateDatabase);
   return { ...store, close: () => store.close().finally(drop) };
 }

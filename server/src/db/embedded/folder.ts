@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { join, resolve } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { OperatorError } from '../../operator-error';
+import type { Prepare } from '../migrate';
 import type { Store } from '../store';
 import { durableOptions, syncPath } from './durable';
 import { startEngine, storeOnEngine } from './engine';
@@ -39,13 +40,13 @@ async function createDatabase(folder: string, database: string): Promise<void> {
   syncPath(folder);
 }
 
-export async function openFolderStore(dataDir: string): Promise<Store> {
+export async function openFolderStore(dataDir: string, prepare: Prepare): Promise<Store> {
   const folder = resolve(dataDir);
   const database = join(folder, 'database');
   const unlock = lockFolder(folder);
   try {
     if (!fs.existsSync(database)) await createDatabase(folder, database);
-    const store = await storeOnEngine(await startEngine(durableOptions(database)));
+    const store = await storeOnEngine(await startEngine(durableOptions(database)), prepare);
     return { ...store, close: () => store.close().finally(unlock) };
   } catch (error) {
     unlock();
