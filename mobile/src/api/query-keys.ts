@@ -1,0 +1,15 @@
+/** Every query's key. A key without arguments is also the prefix that invalidates the longer ones. */
+export const queryKeys = {
+  account: ['account'],
+
+  friends: ['friends'],
+  invite: (code: string) => ['invite', code],
+
+  placeSearch: (text: string) => ['place-search', text],
+
+  plans: ['plans'],
+
+  timelines: ['timeline'],
+
+  tips: ['tips'],
+} as const;

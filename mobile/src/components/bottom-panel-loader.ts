@@ -1,0 +1,1 @@
+export { default as BottomPanel } from './bottom-panel';

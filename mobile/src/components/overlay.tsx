@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { themed } from '@/theme/themed';
+import { corner, size, space } from '@/theme/tokens';
+import { ToastHost } from './toast';
+
+interface Props {
+  label: string;
+  /** Called for Escape, Android's back button and a tap outside. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A layer above everything, which holds the keyboard's and screen reader's focus. */
+export function Overlay({ label, onClose, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+      {Platform.OS !== 'web' && <ToastHost />}
+    </Modal>
+  );
+}
+
+/** A panel in the middle of the window. `tall` gives it a fixed height, for a list. */
+export function Dialog({
+  tall,
+  narrow,
+  children,
+  ...overlay
+}: Props & { tall?: boolean; narrow?: boolean }): ReactElement {
+  const styles = useLook();
+  return (
+    <Overlay {...overlay}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.centre}>
+          <View style={[styles.panel, tall && styles.tall, narrow && styles.narrow]}>{children}</View>
+          <Pressable aria-hidden tabIndex={-1} onPress={overlay.onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useLook = themed((colours) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    maxHeight: '100%',
+    paddingTop: space.s,
+    overflow: 'hidden',
+    borderRadius: corner.sheet,
+    backgroundColor: colours.page,
+    boxShadow: colours.float,
+  },
+  tall: { height: 640 },
+  narrow: { maxWidth: 400 },
+}));

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Whatever runs for as long as one account is signed in. It is mounted afresh for each account. */
+export function AccountServices({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

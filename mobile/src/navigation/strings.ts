@@ -1,0 +1,18 @@
+export const navigation = {
+  appName: 'Friends Timeline',
+  sections: 'Sections',
+  timeline: 'Timeline',
+  around: 'Around',
+  tips: 'Tips',
+  groups: 'Groups',
+  friends: 'Friends',
+  missing: {
+    title: 'There is nothing here',
+    message: 'The link may be old or incomplete.',
+    action: 'Open your timeline',
+  },
+  crashed: {
+    title: 'This screen did not open',
+    message: 'Nothing you saved is lost. Check your connection and try again.',
+  },
+} as const;
