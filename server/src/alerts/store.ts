@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { AlertType } from '@timeline/core/alerts/schemas';
+import type { AlertSwitches } from '@timeline/core/people/schemas';
+import { sql } from 'drizzle-orm';
+import { statement } from '../db/statement';
+import type { Database } from '../db/store';
+
+/** Hears that alerts are waiting, once their transaction has committed. */
+export const ALERTS_STORED_CHANNEL = 'alerts_stored';
+
+export interface NewAlert {
+  userId: string;
+  type: AlertType;
+  friendId: string;
+  subjectId: string;
+  detail?: string;
+  planId?: string;
+  /** The switch that must be on for it to be sent. Null never sends. */
+  alertSwitch: keyof AlertSwitches | null;
+}
+
+// A batch id is per person, so that two people cannot tell from theirs that one write reached both.
+const insert = statement<{ alerts: string; batch: string }>(
+  'store_alerts',
+  (value) => sql`
+    with stored as (
+      insert into alerts (user_id, type, friend_id, subject_id, detail, plan_id, batch_id, silent, send_after)
+      select "userId", type, "friendId", "subjectId", coalesce(detail, ''), "planId",
+        md5(${value('batch')}::text || "userId")::uuid, not wanted, case when wanted then now() end
+      from json_to_recordset(${value('alerts')}::json)
+        as given("userId" uuid, type text, "friendId" uuid, "subjectId" text, detail text, "planId" uuid, "alertSwitch" text),
+      lateral (select coalesce((select (alert_switches -> "alertSwitch")::boolean from users where id = "userId"), false) as wanted offset 0) choice
+      on conflict do nothing
+      returning silent)
+    select pg_notify(${sql.raw(`'${ALERTS_STORED_CHANNEL}'`)}, '') where exists (select from stored where not silent)`,
+);
+
+/** Stores the alerts of one write in its transaction. One that a person has had before is left out. */
+export async function storeAlerts(tx: Database, alerts: NewAlert[]): Promise<void> {
+  if (alerts.length > 0) await insert(tx, { alerts: JSON.stringify(alerts), batch: randomUUID() });
+}

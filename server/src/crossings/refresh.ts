@@ -1,0 +1,74 @@
+import { ALL_TIME, mergeSpans, outerSpan, type Span, withoutSpan } from '@timeline/core/spans';
+import type { Crossing } from '@timeline/core/timeline/schemas';
+import { circleAsSeen } from '@timeline/core/visibility/circle';
+import type { Database } from '../db/store';
+import type { Services } from '../services';
+import { loadCircle } from '../timeline/circle';
+import { alertCrossings } from './alerts';
+import { type Respanned, type StoredCrossing, storedSpans, writeCrossings } from './queries';
+
+export interface Reach {
+  /** The only days that the write can have changed. */
+  days?: Span;
+  /** The only people with whom it can have changed anything. */
+  friendIds?: readonly string[];
+}
+
+function asStored(
+  userId: string,
+  { id, level, spans, friendId, myPlanId, friendPlanId }: Crossing,
+): StoredCrossing {
+  const sides =
+    userId < friendId
+      ? { userA: userId, planA: myPlanId, userB: friendId, planB: friendPlanId }
+      : { userA: friendId, planA: friendPlanId, userB: userId, planB: myPlanId };
+  return { id, level, spans, ...sides, ...outerSpan(spans) };
+}
+
+/**
+ * Brings a person's stored crossings into line with their plans and friends, and stores the alerts for new ones.
+ * Call it in the transaction of the write, with a lock from `./locks` held.
+ */
+export async function refreshCrossings(
+  tx: Database,
+  services: Pick<Services, 'gazetteer' | 'now'>,
+  userId: string,
+  { days = ALL_TIME, friendIds }: Reach = {},
+): Promise<void> {
+  const circle = await loadCircle(tx, userId, days, friendIds);
+  const inReach = circleAsSeen(circle).crossings;
+  const ids = inReach.map(({ id }) => id);
+  const stored = await storedSpans(tx, { userId, friendIds: friendIds ?? null, ids, ...days });
+  const outOfReach = (id: string): Span[] => withoutSpan(stored.get(id) ?? [], days);
+  const isChanged = ({ id, spans }: Pick<Crossing, 'id' | 'spans'>): boolean => {
+    const before = stored.get(id);
+    return (
+      before?.length !== spans.length ||
+      spans.some(
+        (span, at) => span.startDate !== before[at]!.startDate || span.endDate !== before[at]!.endDate,
+      )
+    );
+  };
+
+  const found = inReach.map((crossing) => ({
+    ...crossing,
+    spans: mergeSpans([...outOfReach(crossing.id), ...crossing.spans]),
+  }));
+  const foundIds = new Set(ids);
+  const rest = [...stored.keys()]
+    .filter((id) => !foundIds.has(id))
+    .map((id) => ({ id, spans: outOfReach(id) }))
+    .filter(isChanged);
+  const shortened: Respanned[] = rest
+    .filter(({ spans }) => spans.length > 0)
+    .map((left) => ({ ...left, ...outerSpan(left.spans) }));
+  const goneIds = rest.filter(({ spans }) => spans.length === 0).map(({ id }) => id);
+
+  await writeCrossings(
+    tx,
+    found.filter(isChanged).map((crossing) => asStored(userId, crossing)),
+    shortened,
+    goneIds,
+  );
+  await alertCrossings(tx, services, circle, found, stored);
+}

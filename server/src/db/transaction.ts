@@ -1,0 +1,19 @@
+import { errorCode } from './failures';
+import type { Database } from './store';
+
+const DEADLOCK = '40P01';
+const ROW_GONE = '23503';
+const ROW_TAKEN = '23505';
+const RACES = [DEADLOCK, ROW_GONE, ROW_TAKEN];
+const TRIES = 4;
+
+/** Runs `work` in a transaction, again if it lost a race: the next try sees the winner's rows and answers properly. */
+export async function inTransaction<T>(db: Database, work: (tx: Database) => Promise<T>): Promise<T> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await db.transaction(work);
+    } catch (error) {
+      if (tries === TRIES || !RACES.includes(errorCode(error) ?? '')) throw error;
+    }
+  }
+}

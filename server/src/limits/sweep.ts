@@ -1,0 +1,21 @@
+import { lt } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { rateCounts, sessions, signInCodes } from '../db/schema';
+import { logFailure } from '../log';
+import type { Services } from '../services';
+
+const SWEEP_EVERY_MS = 15 * 60_000;
+
+export function sweepExpiredRows(app: FastifyInstance, { db, now }: Services): void {
+  async function sweep(): Promise<void> {
+    await db.delete(rateCounts).where(lt(rateCounts.resetsAt, now()));
+    await db.delete(signInCodes).where(lt(signInCodes.expiresAt, now()));
+    await db.delete(sessions).where(lt(sessions.expiresAt, now()));
+  }
+  const timer = setInterval(
+    () => sweep().catch((error) => logFailure('Sweeping expired rows', error)),
+    SWEEP_EVERY_MS,
+  );
+  timer.unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+}

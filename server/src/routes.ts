@@ -1,0 +1,21 @@
+import { alertRoutes } from './alerts/routes';
+import { authRoutes } from './auth/routes';
+import { friendRoutes } from './friends/routes';
+import type { Api } from './http/api';
+import { healthRoutes } from './http/health';
+import { peopleRoutes } from './people/routes';
+import { placeRoutes } from './places/routes';
+import { planRoutes } from './plans/routes';
+import type { Services } from './services';
+import { timelineRoutes } from './timeline/routes';
+
+export const FEATURES: ((api: Api, services: Services) => void)[] = [
+  alertRoutes,
+  authRoutes,
+  friendRoutes,
+  healthRoutes,
+  peopleRoutes,
+  placeRoutes,
+  planRoutes,
+  timelineRoutes,
+];
