@@ -21,6 +21,8 @@ export default defineConfig(
     'data/',
     'data-demo/',
     'test-results/',
+    '**/.unfinished/',
+    '.cache/',
     'mobile/src/api/schema.d.ts',
   ]),
   js.configs.recommended,

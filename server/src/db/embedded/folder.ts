@@ -40,12 +40,16 @@ async function createDatabase(folder: string, database: string): Promise<void> {
   syncPath(folder);
 }
 
+const databaseIn = (dataDir: string): string => resolve(dataDir, 'database');
+
+export const holdsDatabase = (dataDir: string): boolean => fs.existsSync(databaseIn(dataDir));
+
 export async function openFolderStore(dataDir: string, prepare: Prepare): Promise<Store> {
   const folder = resolve(dataDir);
-  const database = join(folder, 'database');
+  const database = databaseIn(folder);
   const unlock = lockFolder(folder);
   try {
-    if (!fs.existsSync(database)) await createDatabase(folder, database);
+    if (!holdsDatabase(folder)) await createDatabase(folder, database);
     const store = await storeOnEngine(await startEngine(durableOptions(database)), prepare);
     return { ...store, close: () => store.close().finally(unlock) };
   } catch (error) {

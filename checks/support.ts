@@ -1,0 +1,35 @@
+import { onTestFinished } from 'vitest';
+import { serverFile } from '../server/src/paths';
+import { spawnServer } from '../server/src/testing/server-process';
+import { createTestDatabase } from '../server/src/testing/store';
+
+/** The long forms run the same checks many more times. */
+export const rounds = (quick: number, long: number) => (process.env.LONG ? long : quick);
+
+/** A process that is killed when the test ends, if it has not ended by then. */
+export function spawnForTest(...args: Parameters<typeof spawnServer>) {
+  const child = spawnServer(...args);
+  onTestFinished(async () => void (await child.stop('SIGKILL')));
+  return child;
+}
+
+/** Runs the built `friends-timeline` command. */
+export function command(env: Record<string, string>, ...args: string[]) {
+  return spawnForTest(process.execPath, [serverFile('bin.js'), ...args], { env });
+}
+
+export async function runToEnd(env: Record<string, string>, ...args: string[]) {
+  const child = command(env, ...args);
+  return { code: await child.exited, output: child.output() };
+}
+
+export async function emptyPostgresDatabase() {
+  const { url, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  return url;
+}
+
+/** The same numbers, from 0 up to 1, on every run. */
+export function seededRandom(seed: number) {
+  return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions: launchOptions(), viewport: PHONE, locale: 'en-GB', screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,32 @@
+import type { Settings } from '../settings';
+
+export type RunCommand = (settings: Settings, ...args: string[]) => Promise<void>;
+
+export interface Command {
+  /** The names of its arguments, all of them required. */
+  args?: string[];
+  summary: string;
+  /** Loaded on demand, so that a command pays only for its own code. */
+  load: () => Promise<RunCommand>;
+}
+
+export const COMMANDS: Record<string, Command> = {
+  serve: {
+    summary: 'Serve the API and the web app (the default)',
+    load: async () => (await import('./serve')).serve,
+  },
+  backup: {
+    args: ['file'],
+    summary: 'Write the whole database to a new file',
+    load: async () => (await import('./keep-data')).backUpToFile,
+  },
+  restore: {
+    args: ['file'],
+    summary: 'Fill a database that has no accounts from a backup',
+    load: async () => (await import('./keep-data')).restoreFromFile,
+  },
+  'move-to-postgres': {
+    summary: 'Copy the embedded database in DATA_DIR to the server in DATABASE_URL',
+    load: async () => (await import('./keep-data')).moveToPostgres,
+  },
+};
