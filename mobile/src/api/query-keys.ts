@@ -10,6 +10,8 @@ export const queryKeys = {
   plans: ['plans'],
 
   timelines: ['timeline'],
+  timeline: (groupId = 'friends') => ['timeline', groupId],
+  timelineYear: (groupId = 'friends', year: number) => ['timeline', groupId, year],
 
   tips: ['tips'],
 } as const;
