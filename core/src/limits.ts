@@ -28,4 +28,7 @@ export const LIMITS = {
   proposalLengthDays: 14,
 
   pingsPerDay: 3,
+  alertsPerPage: 200,
+  openApps: 50,
+  signedToken: 20_000,
 } as const;

@@ -1,3 +1,20 @@
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"transaction_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"refunded" boolean NOT NULL,
+	"verified_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "purchases_store_transaction_id_pk" PRIMARY KEY("store","transaction_id")
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -8,6 +25,8 @@ CREATE TABLE "alerts" (
 	"plan_id" uuid,
 	"batch_id" uuid NOT NULL,
 	"silent" boolean NOT NULL,
+	"alert_switch" text,
+	"shown_on" uuid[] DEFAULT '{}' NOT NULL,
 	"send_after" timestamp with time zone,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
@@ -98,6 +117,14 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"preset_id" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_plans" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL
@@ -139,6 +166,8 @@ CREATE TABLE "photos" (
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -160,6 +189,8 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_invite_code_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crossings" ADD CONSTRAINT "crossings_user_a_users_id_fk" FOREIGN KEY ("user_a") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -176,12 +207,17 @@ ALTER TABLE "hide_switches" ADD CONSTRAINT "hide_switches_owner_id_users_id_fk" 
 ALTER TABLE "hide_switches" ADD CONSTRAINT "hide_switches_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pings" ADD CONSTRAINT "pings_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pings" ADD CONSTRAINT "pings_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_plans" ADD CONSTRAINT "deleted_plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_user" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once" ON "alerts" USING btree ("user_id","subject_id","type","friend_id");--> statement-breakpoint
 CREATE INDEX "alerts_newest" ON "alerts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "alerts_unread" ON "alerts" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "alerts_friend" ON "alerts" USING btree ("friend_id");--> statement-breakpoint
 CREATE INDEX "alerts_unsent" ON "alerts" USING btree ("send_after") WHERE send_after is not null;--> statement-breakpoint
 CREATE INDEX "crossings_user_a" ON "crossings" USING btree ("user_a");--> statement-breakpoint
@@ -192,6 +228,8 @@ CREATE INDEX "friend_requests_to" ON "friend_requests" USING btree ("to_id");-->
 CREATE INDEX "friendships_reverse" ON "friendships" USING btree ("user_b","user_a");--> statement-breakpoint
 CREATE INDEX "hide_switches_person" ON "hide_switches" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "group_members_user" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pings_pair" ON "pings" USING btree ("from_id","to_id","sent_at");--> statement-breakpoint
+CREATE INDEX "pings_to" ON "pings" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "deleted_plans_owner" ON "deleted_plans" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "plans_owner" ON "plans" USING btree ("owner_id","start_date");--> statement-breakpoint
 CREATE INDEX "plans_naming_people" ON "plans" USING gin ((selected_ids || hidden_from || shown_to)) WHERE selected_ids || hidden_from || shown_to <> '{}';--> statement-breakpoint

@@ -30,3 +30,19 @@ export const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 export type AlertText = Pick<Alert, 'title' | 'body' | 'path'>;
+
+export const announcementSchema = alertSchema.pick({ title: true, body: true, path: true });
+
+export const alertPageSchema = z.object({
+  notifications: z.array(alertSchema),
+  /** Pass it as `before` for the next page. Null on the last. */
+  next: z.string().nullable(),
+});
+
+export const unreadSchema = z.object({
+  count: z.number(),
+  types: z.array(alertTypeSchema),
+  /** Changes whenever the set of unread alerts does. */
+  version: z.string(),
+});
+export type Unread = z.infer<typeof unreadSchema>;

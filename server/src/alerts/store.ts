@@ -24,8 +24,8 @@ const insert = statement<{ alerts: string; batch: string }>(
   'store_alerts',
   (value) => sql`
     with stored as (
-      insert into alerts (user_id, type, friend_id, subject_id, detail, plan_id, batch_id, silent, send_after)
-      select "userId", type, "friendId", "subjectId", coalesce(detail, ''), "planId",
+      insert into alerts (user_id, type, friend_id, subject_id, detail, plan_id, alert_switch, batch_id, silent, send_after)
+      select "userId", type, "friendId", "subjectId", coalesce(detail, ''), "planId", "alertSwitch",
         md5(${value('batch')}::text || "userId")::uuid, not wanted, case when wanted then now() end
       from json_to_recordset(${value('alerts')}::json)
         as given("userId" uuid, type text, "friendId" uuid, "subjectId" text, detail text, "planId" uuid, "alertSwitch" text),

@@ -1,4 +1,5 @@
 import type { AlertType } from '@timeline/core/alerts/schemas';
+import type { AlertSwitches } from '@timeline/core/people/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, WITH_ZONE } from './columns';
@@ -27,6 +28,10 @@ export const alerts = pgTable(
     batchId: uuid().notNull(),
     /** Switched off or already over when made: never sent, and kept so that it does not alert later. */
     silent: boolean().notNull(),
+    /** Checked again when it is sent. */
+    alertSwitch: text().$type<keyof AlertSwitches>(),
+    /** The sessions whose device has shown it. */
+    shownOn: uuid().array().notNull().default([]),
     /** When to try sending next. Null once there is nothing more to send. */
     sendAfter: timestamp(WITH_ZONE),
     attempts: integer().notNull().default(0),
@@ -38,6 +43,9 @@ export const alerts = pgTable(
   (table) => [
     uniqueIndex('alerts_once').on(table.userId, table.subjectId, table.type, table.friendId),
     index('alerts_newest').on(table.userId, table.createdAt),
+    index('alerts_unread')
+      .on(table.userId)
+      .where(sql`not read`),
     index('alerts_friend').on(table.friendId),
     index('alerts_unsent')
       .on(table.sendAfter)

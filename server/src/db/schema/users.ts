@@ -37,6 +37,8 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, CASCADE),
+    id: uuid().notNull().defaultRandom(),
+    createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
     expiresAt: timestamp(WITH_ZONE).notNull(),
   },
   (table) => [index('sessions_user').on(table.userId)],
