@@ -58,7 +58,23 @@ function electAreaNames(places: SourcePlace[]): Map<string, string> {
   );
 }
 
-/** Rows of code, English name, and the keys of every name and abbreviation. */
+const MAIN_PLACE_COUNT = 5;
+
+/** The rows of the best-known places of each country and region. */
+function mainRowsByArea(places: SourcePlace[]): Map<string, number[]> {
+  const renown = (place: SourcePlace): number =>
+    (place.population + 1) * (place.alternates.length + 1) * (place.feature === 'PPLC' ? 10 : 1);
+  const rowsByArea = new Map<string, number[]>();
+  for (const [row, place] of [...places.entries()].sort(([, a], [, b]) => renown(b) - renown(a))) {
+    for (const code of [1, 2].map((depth) => place.admin.slice(0, depth).join('.'))) {
+      const rows = rowsByArea.get(code) ?? [];
+      if (rows.length < MAIN_PLACE_COUNT) rowsByArea.set(code, [...rows, row]);
+    }
+  }
+  return rowsByArea;
+}
+
+/** Rows of code, English name, the keys of every name and abbreviation, and main places. */
 export function areaRows(places: SourcePlace[]): string[][] {
   const iso = readSourceJson<Record<string, IsoCountry>>('iso3166-2-db/data/iso3166-2.json');
   const translators = LANGUAGES.flatMap((language) =>
@@ -81,11 +97,15 @@ export function areaRows(places: SourcePlace[]): string[][] {
     const [country = '', admin1, admin2] = code.split('.');
     const listed = admin2 ? undefined : iso[country]?.regions.find(({ admin }) => admin === admin1);
     const abbreviations = [listed?.iso, admin2 ?? admin1].filter((text) => /^[A-Z]{2,3}$/.test(text ?? ''));
+    const shown = name.replace(/^(?:Free and Hanseatic )?(?:State|City state|City) of | \(.*\)$/g, '');
     return [
       code,
-      name,
-      keysColumn([name, ...Object.values(listed?.names ?? {}), ...abbreviations.map(String)]),
+      shown,
+      keysColumn([shown, name, ...Object.values(listed?.names ?? {}), ...abbreviations.map(String)]),
     ];
   });
-  return [...countries, ...regions].sort(([a = ''], [b = '']) => (a < b ? -1 : 1));
+  const mainRows = mainRowsByArea(places);
+  return [...countries, ...regions]
+    .map(([code = '', ...cells]) => [code, ...cells, mainRows.get(code)?.join(' ') ?? ''])
+    .sort(([a = ''], [b = '']) => (a < b ? -1 : 1));
 }

@@ -1,4 +1,4 @@
-import { keysOf, keysOfWords, NameKind, wordsOf } from '../../src/places/name-keys';
+import { keysOf, keysOfWords, NameKind, withoutCitySuffix, wordsOf } from '../../src/places/name-keys';
 import type { SourcePlace } from './sources';
 
 export interface Name {
@@ -9,7 +9,6 @@ export interface Name {
 
 const AFTER_HEAD =
   /\s*[(/,].*|[ -](?:de|del|della|di|da|do|dos|das|du|des|am|an|im|in|ob|bei|auf|aan|op|sur|en|les|la|le|on|upon|by|nad|na|pod|sul|a)[ -].*|[ -]d['’].*|[ -](?:City|Town|Village|Beach|si|shi|gun|ku|gu|dong|cho|machi)$/;
-const CITY_SUFFIX = /(?<=..)(?:特別市|특별시|광역시|[市区區町村시군구])$/;
 // GeoNames adds a lower-case machine transliteration of each name in another script, and airport codes.
 const NOT_A_NAME = /^[a-z][ -~]*$|^[A-Z]{3}$/;
 const SHORTEST_TAIL = 4;
@@ -23,7 +22,7 @@ export function namesOf(place: SourcePlace, row: number): Name[] {
       : words.slice(1).map((_, index) => words.slice(index + 1));
   const alternates = place.alternates
     .filter((name) => !NOT_A_NAME.test(name))
-    .flatMap((name) => [name, name.replace(CITY_SUFFIX, '')]);
+    .flatMap((name) => [name, withoutCitySuffix(name)]);
   const filed = (kind: NameKind, keys: string[]): Name[] => keys.map((key) => ({ key, row, kind }));
 
   return [

@@ -7,6 +7,8 @@ export interface Area {
   code: string;
   name: string;
   keys: string[];
+  /** The rows of its best-known places. */
+  mainRows: number[];
 }
 
 export interface Areas {
@@ -40,8 +42,13 @@ export function readAreas(): Areas {
   const areas = new Map<string, Area | undefined>();
 
   function areaAt(row: number): Area {
-    const [code = '', name = '', keys = ''] = table.cells(row);
-    return { code, name, keys: [...keys.split(' '), ...(OTHER_NAMES[code] ?? []).map(keyOf)] };
+    const [code = '', name = '', keys = '', mainRows = ''] = table.cells(row);
+    return {
+      code,
+      name,
+      keys: [...keys.split(' '), ...(OTHER_NAMES[code] ?? []).map(keyOf)],
+      mainRows: mainRows ? mainRows.split(' ').map(Number) : [],
+    };
   }
 
   function withCode(code: string): Area | undefined {
@@ -56,8 +63,9 @@ export function readAreas(): Areas {
   function indexByKey(): Map<string, Area[]> {
     const index = new Map<string, Area[]>();
     for (let row = 0; row < table.rowCount; row++) {
-      const area = areaAt(row);
-      if (area.code.split('.').length > 2) continue;
+      const [code = ''] = table.cells(row);
+      const area = code.split('.').length <= 2 && withCode(code);
+      if (!area) continue;
       for (const key of area.keys) index.set(key, [...(index.get(key) ?? []), area]);
     }
     return index;

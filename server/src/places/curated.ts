@@ -5,9 +5,10 @@ import { serverFile } from '../paths';
 export interface Correction {
   id: number;
   name: string;
-  fame: number;
-  /** Every place with this administrative code, within this distance, is a district of the city. */
-  extent: { admin: string; km: number } | undefined;
+  /** Travellers know it better than its size suggests. */
+  isDestination: boolean;
+  /** Every place under one of these administrative codes, and this near, is a district of the city. */
+  extent: { admins: string[]; km: number } | undefined;
   /** The id of the city that it is a district of. Its own id keeps it apart. */
   cityId: number | undefined;
   aliases: string[];
@@ -20,13 +21,13 @@ const listIn = (cell = ''): string[] => cell.split(', ').filter(Boolean);
 export function readCorrections(): Correction[] {
   const [, ...lines] = readFileSync(serverFile('data/places/curated.tsv'), 'utf8').trimEnd().split(/\r?\n/);
   return lines.map((line) => {
-    const [id, name = '', fame, extent = '', cityId, aliases, covers] = line.split('\t');
-    const [admin, km] = extent.split(' ');
+    const [id, name = '', destination, extent = '', cityId, aliases, covers] = line.split('\t');
+    const [km, ...admins] = extent.split(' ');
     return {
       id: Number(id),
       name,
-      fame: Number(fame ?? 0),
-      extent: admin ? { admin, km: Number(km) } : undefined,
+      isDestination: destination === 'yes',
+      extent: km ? { admins, km: Number(km) } : undefined,
       cityId: cityId ? Number(cityId) : undefined,
       aliases: listIn(aliases),
       covers: listIn(covers),

@@ -2,24 +2,34 @@ import { kmBetween } from './distance';
 import type { Settlement, Settlements } from './settlements';
 
 const SMALLEST_CITY_WITH_DISTRICTS = 40_000;
+const LEAST_SIZE_RATIO = 2;
 const SECTION = 'X';
+const SEAT = /^(?:C|A|A2)$/;
+/** How far past its reach a city's own sections may lie. */
+const OUTSKIRTS = 1.6;
 
 /** The level of administrative code that names a municipality, where the data has one. */
 const MUNICIPALITY_LEVELS: Record<string, number> = {
   BR: 2,
+  CO: 2,
   DK: 2,
   MX: 2,
   NL: 2,
   NO: 2,
+  NZ: 2,
   PT: 2,
   RO: 2,
   SE: 2,
   AT: 3,
+  CA: 3,
   CH: 3,
   ES: 3,
   FI: 3,
   IT: 3,
+  JP: 3,
   PL: 3,
+  US: 3,
+  ZA: 3,
   BE: 4,
   DE: 4,
   FR: 4,
@@ -30,14 +40,19 @@ const reachKm = (city: Settlement): number => 4 + Math.sqrt(city.population) / 1
 
 const regionOf = ({ admin }: Settlement): string => `${admin[0]}.${admin[1]}`;
 
+/** Distance alone would merge Bonn into Köln, so the data must also say that the place is part of something. */
 function isDistrictOf(place: Settlement, city: Settlement): boolean {
-  if (place.population >= city.population || kmBetween(place, city) > reachKm(city)) return false;
-  const level = MUNICIPALITY_LEVELS[place.admin[0] ?? ''];
-  if (level && place.admin[level] && city.admin[level]) return place.admin[level] === city.admin[level];
-  const sameCounty = !place.admin[2] || !city.admin[2] || place.admin[2] === city.admin[2];
+  const reaches = kmBetween(place, city) / reachKm(city);
+  if (place.population * LEAST_SIZE_RATIO >= city.population || reaches > OUTSKIRTS) return false;
+  const agreeAt = (level: number): boolean | undefined =>
+    place.admin[level] && city.admin[level] ? place.admin[level] === city.admin[level] : undefined;
   // "Lyon 03", "Praha 5"
   const numbered = place.name.startsWith(city.name) && /^ \d/.test(place.name.slice(city.name.length));
-  return numbered || (place.feature === SECTION && sameCounty);
+  if (numbered) return true;
+  const level = MUNICIPALITY_LEVELS[place.admin[0] ?? ''];
+  if (place.feature !== SECTION)
+    return level !== undefined && reaches <= 1 && !SEAT.test(place.feature) && agreeAt(level) === true;
+  return (level ? agreeAt(level) : undefined) ?? agreeAt(2) ?? reaches <= 1;
 }
 
 /** Returns the function that gives a district's city, and any other place itself. */
@@ -49,8 +64,10 @@ export function cityFinder(settlements: Settlements): (place: Settlement) => Set
     cities.push(city);
     citiesByRegion.set(regionOf(city), cities);
   }
-  const extents = [...settlements.corrections].flatMap(([row, { extent }]) =>
-    extent ? [{ city: settlements.at(row), prefix: `${extent.admin}.`, km: extent.km }] : [],
+  const extents = [...settlements.corrections].flatMap(
+    ([row, { extent }]) =>
+      extent?.admins.map((admin) => ({ city: settlements.at(row), prefix: `${admin}.`, km: extent.km })) ??
+      [],
   );
 
   function parentOf(place: Settlement): Settlement | undefined {

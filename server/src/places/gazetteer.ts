@@ -1,5 +1,6 @@
 import type { Place, PlaceResult } from '@timeline/core/places/schemas';
 import { readAtlas } from './atlas';
+import { matchLocation } from './match';
 import { searchHits } from './search';
 import type { Settlement } from './settlements';
 
@@ -36,7 +37,10 @@ function createGazetteer(): Gazetteer {
 
   function search(query: string): PlaceResult[] {
     const results = new Map<number, PlaceResult>();
-    for (const hit of searchHits(atlas, query)) {
+    const hits = searchHits(atlas, query);
+    // People paste addresses and hotel names too.
+    const inAddress = hits.length === 0 && matchLocation(atlas, query);
+    for (const hit of inAddress ? [inAddress] : hits) {
       const named = atlas.settlements.at(hit.row);
       const city = atlas.cityOf(named);
       const matched = hit.covers ?? (city === named ? undefined : named.name);
@@ -58,7 +62,10 @@ function createGazetteer(): Gazetteer {
       return place;
     },
     search,
-    match: (text) => search(text.split(',')[0] ?? '')[0] ?? null,
+    match(text) {
+      const hit = matchLocation(atlas, text);
+      return hit ? placeOf(atlas.cityOf(atlas.settlements.at(hit.row))) : null;
+    },
   };
 }
 

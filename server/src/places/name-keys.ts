@@ -55,6 +55,10 @@ export function keysOfWords(words: string[]): string[] {
   return spelledOut === written ? [written] : [written, spelledOut];
 }
 
+/** 京都市 is 京都, and 서울특별시 is 서울. */
+export const withoutCitySuffix = (name: string): string =>
+  name.replace(/(?<=..)(?:特別市|특별시|광역시|[市区區町村시군구])$/, '');
+
 export const withDigraphs = (text: string): string =>
   text
     .normalize('NFC')

@@ -10,6 +10,8 @@ export interface Hit {
   score: number;
   /** The island or district that was named, where the place only stands for it. */
   covers?: string;
+  /** The name is one of the curated ones. */
+  isCurated?: boolean;
 }
 
 export interface Names {
@@ -33,6 +35,12 @@ const UNFINISHED_ALTERNATE_PENALTY = 0.9;
 const LEAST_WEIGHT_FOR_TYPOS = 4;
 const LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES = 5.6;
 
+export const raisedBy = (points: number, hits: Hit[]): Hit[] =>
+  hits.map((hit) => ({ ...hit, score: hit.score + points }));
+
+export const bestFirst = <Scored extends { score: number }>(items: Scored[]): Scored[] =>
+  items.sort((a, b) => b.score - a.score);
+
 export function readNames({ weights, corrections }: Settlements): Names {
   const table = new TextTable('names');
   const rows = table.wholeNumbers(1);
@@ -47,7 +55,9 @@ export function readNames({ weights, corrections }: Settlements): Names {
 
   const curated = new Map<string, Hit[]>();
   const file = (name: string, found: Hit): void =>
-    keysOf(name).forEach((key) => curated.set(key, [...(curated.get(key) ?? []), found]));
+    keysOf(name).forEach((key) =>
+      curated.set(key, [...(curated.get(key) ?? []), { ...found, isCurated: true }]),
+    );
   for (const [row, { name, aliases, covers }] of corrections) {
     file(name, hit(row, NameKind.own));
     for (const alias of aliases) file(alias, hit(row, NameKind.head));

@@ -1,20 +1,147 @@
 import anyAscii from 'any-ascii';
 import type { Atlas } from './atlas';
-import { keyOf, keysOfWords, withDigraphs, wordsOf } from './name-keys';
-import type { Hit } from './names';
+import { kmBetween } from './distance';
+import { keyOf, keysOfWords, NameKind, withDigraphs, withoutCitySuffix, wordsOf } from './name-keys';
+import { bestFirst, type Hit, raisedBy } from './names';
+import type { Settlement } from './settlements';
 
-export const searchHits = (atlas: Atlas, query: string): Hit[] => {
-  const words = wordsOf(query);
+const LONGEST_NAME_WORDS = 8;
+const LONGEST_QUALIFIER_WORDS = 6;
+const UNFINISHED_COUNT = 30;
+const NAMESAKE_COUNT = 120;
+const NEIGHBOUR_KM = 35;
+/** A name that scores this much is taken as typed, with no search for typos. */
+const CONVINCING_SCORE = 6.4;
+/** Guesses this far below the best are noise. */
+const WIDEST_GAP = 3.5;
+
+/** The longer a name, the less likely that it is only the start of another. */
+const wholeNameBonus = (key: string): number => [0, 0, 0.5, 0.9, 1.9][anyAscii(key).length] ?? 2.5;
+
+const wholeNames = ({ names }: Atlas, keys: string[]): Hit[] =>
+  keys.flatMap((key) => raisedBy(wholeNameBonus(key), names.exactly(key)));
+
+const mistypedNames = ({ names }: Atlas, key: string): Hit[] =>
+  bestFirst(
+    names.nearSpellings(key).flatMap(({ key: near, cost }) =>
+      raisedBy(
+        1 - 2 * cost,
+        names.exactly(near).filter(({ kind }) => kind <= NameKind.alternate),
+      ),
+    ),
+  ).slice(0, UNFINISHED_COUNT);
+
+/** "Tuscany" or "Portugal" offers its main cities. */
+function mainCities({ areas, settlements }: Atlas, key: string): Hit[] {
+  if (anyAscii(key).length <= 3) return [];
+  return areas
+    .named(key)
+    .flatMap(({ name, mainRows }) =>
+      mainRows.map((row, rank) => ({
+        row,
+        kind: NameKind.tail,
+        score: settlements.weights[row]! - (rank ? 1 : 0),
+        covers: name,
+      })),
+    );
+}
+
+/** Reads all of the text as one name, whole or still being typed. */
+function asOneName(atlas: Atlas, text: string): Hit[] {
+  const key = keyOf(text);
   const keys = [
-    ...new Set([...keysOfWords(words), keyOf(withDigraphs(query)), keyOf(anyAscii(query))]),
-  ].filter(Boolean);
-  const bonus = (hits: Hit[], points: number): Hit[] =>
-    hits.map((hit) => ({ ...hit, score: hit.score + points }));
-  return keys
-    .flatMap((key) => [
-      ...bonus(atlas.names.exactly(key), key.length <= 3 ? 1 : 2.2),
-      ...atlas.names.startingWith(key, 40),
-      ...atlas.names.nearSpellings(key).flatMap((near) => bonus(atlas.names.exactly(near.key), -near.cost)),
-    ])
-    .sort((a, b) => b.score - a.score);
-};
+    ...new Set([...keysOfWords(wordsOf(text)), keyOf(withDigraphs(text)), withoutCitySuffix(key)]),
+  ];
+  return [
+    ...wholeNames(atlas, keys),
+    ...keys.flatMap((start) => atlas.names.startingWith(start, UNFINISHED_COUNT)),
+    ...mainCities(atlas, key),
+  ];
+}
+
+/** Whether the words name, in any order, the place's country, region, county or a city beside it. */
+function locator(atlas: Atlas, words: string[]): (place: Settlement) => boolean {
+  const phrases = words.map((_, start) =>
+    words.slice(start).map((_, index) => {
+      const key = words.slice(start, start + index + 1).join('');
+      const cities = bestFirst(atlas.names.exactly(key)).slice(0, 2);
+      return { key, end: start + index + 1, cities: cities.map(({ row }) => atlas.settlements.at(row)) };
+    }),
+  );
+
+  return (place) => {
+    const areaKeys = atlas.areas.around(place).flatMap((area) => area?.keys ?? []);
+    const fitsFrom = (start: number): boolean =>
+      phrases[start]?.some(
+        ({ key, end, cities }) =>
+          (areaKeys.some((areaKey) => (end === words.length ? areaKey.startsWith(key) : areaKey === key)) ||
+            cities.some((city) => kmBetween(place, city) < NEIGHBOUR_KM)) &&
+          fitsFrom(end),
+      ) ?? true;
+    return fitsFrom(0);
+  };
+}
+
+/** Reads the words as a name followed by where it is: "Paris, Texas" or "london canada". */
+function asLocatedName(atlas: Atlas, words: string[], lookUp: (name: string[]) => Hit[]): Hit[] {
+  const hits: Hit[] = [];
+  for (
+    let split = Math.max(1, words.length - LONGEST_QUALIFIER_WORDS);
+    split < Math.min(words.length, LONGEST_NAME_WORDS);
+    split++
+  ) {
+    const namesakes = bestFirst(lookUp(words.slice(0, split))).slice(0, NAMESAKE_COUNT);
+    if (namesakes.length === 0) continue;
+    const qualifier = words.slice(split);
+    const liesThere = locator(atlas, qualifier);
+    const key = qualifier.join('');
+    const isWhole = atlas.areas.named(key).length > 0;
+    for (const hit of namesakes) {
+      const place = atlas.settlements.at(hit.row);
+      if (!liesThere(place)) continue;
+      // "Portland, ME" is in Maine before it is in some county that starts with "Me".
+      const isExact = !isWhole || atlas.areas.around(place).some((area) => area?.keys.includes(key));
+      hits.push({ ...hit, score: hit.score + (isExact ? 0 : -2.5) + (key.length > 2 ? 1 : 0) });
+    }
+  }
+  return hits;
+}
+
+const topScore = (hits: Hit[]): number => hits.reduce((top, { score }) => Math.max(top, score), 0);
+
+/** What a query may mean, best first. One place may come up more than once. */
+export function searchHits(atlas: Atlas, query: string): Hit[] {
+  // A postcode or a district's number says nothing that the name does not.
+  const words = wordsOf(query).filter((word) => !/^\d+$/.test(word));
+  if (words.length === 0 || words.length > LONGEST_NAME_WORDS + LONGEST_QUALIFIER_WORDS) return [];
+
+  const hits = [
+    ...asOneName(atlas, query),
+    ...asLocatedName(atlas, words, (name) => wholeNames(atlas, keysOfWords(name))),
+  ];
+  if (hits.length === 0) {
+    const latin = anyAscii(words.join(' '));
+    hits.push(
+      ...(keyOf(latin) && keyOf(latin) !== keyOf(query) ? asOneName(atlas, latin) : []),
+      ...asLocatedName(atlas, words, (name) => mistypedNames(atlas, name.join(''))),
+    );
+  }
+  const best = topScore(hits);
+  if (best < CONVINCING_SCORE) {
+    const isSomeonesName =
+      hits.some(({ kind }) => kind === NameKind.own) &&
+      atlas.names.exactly(words.join('')).some(({ kind }) => kind === NameKind.own);
+    const keys = new Set([words.join(''), keyOf(anyAscii(words.join('')))]);
+    hits.push(
+      ...raisedBy(
+        isSomeonesName ? -1.5 : 0,
+        [...keys].flatMap((key) => mistypedNames(atlas, key)),
+      ),
+    );
+  }
+
+  const least = topScore(hits) - WIDEST_GAP;
+  return bestFirst(
+    hits.filter(({ kind, score }) => score >= least || (kind === NameKind.own && score >= least - 1.5)),
+  );
+}

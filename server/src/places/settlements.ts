@@ -26,6 +26,16 @@ export interface Settlements {
 // Some well-known places are listed with no population.
 const POPULATION_FLOOR = 500;
 
+/** Lifts a famous village past its larger namesakes, and a famous city only a little. */
+const destinationBonus = (weight: number): number => Math.max(0.4, (6.6 - weight) / 2);
+
+// The source marks vowel length and the like in names from these countries' scripts. Travellers never do.
+const TRANSLITERATED =
+  /^(?:AE|AF|BD|BH|DJ|EG|ET|GR|IL|IN|IQ|IR|JO|JP|KP|KR|KW|LB|LY|MM|NP|OM|PK|PS|QA|SA|SD|SY|YE)/;
+
+const everydaySpelling = (name: string, admin: string): string =>
+  TRANSLITERATED.test(admin) ? name.normalize('NFD').replace(/\p{M}/gu, '') : name;
+
 export function readSettlements(): Settlements {
   const table = new TextTable('places');
   const ids = table.wholeNumbers(0);
@@ -39,10 +49,8 @@ export function readSettlements(): Settlements {
     const correction = byId.get(ids[row]!);
     if (correction) corrections.set(row, correction);
     // A place that has names in many languages is known abroad, whatever its size.
-    weights[row] =
-      0.8 * Math.log10(populations[row]! + POPULATION_FLOOR) +
-      0.8 * Math.log10(nameCounts[row]! + 3) +
-      (correction?.fame ?? 0);
+    const weight = 0.8 * Math.log10((populations[row]! + POPULATION_FLOOR) * (nameCounts[row]! + 3));
+    weights[row] = weight + (correction?.isDestination ? destinationBonus(weight) : 0);
   }
 
   function at(row: number): Settlement {
@@ -50,7 +58,7 @@ export function readSettlements(): Settlements {
     return {
       row,
       id: Number(id),
-      name: corrections.get(row)?.name ?? name,
+      name: corrections.get(row)?.name ?? everydaySpelling(name, admin),
       population: Number(population),
       feature,
       lat: Number(lat),
