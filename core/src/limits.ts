@@ -23,9 +23,18 @@ export const LIMITS = {
   tipNote: 280,
 
   groupName: 60,
+  groups: 200,
+  groupMembers: 1_000,
+  joinRequests: 1_000,
   proposalTitle: 80,
   proposalWindowDays: 120,
   proposalLengthDays: 14,
+  openProposals: 100,
+  invitees: 200,
+
+  festivalName: 100,
+  festivalsPerFile: 5_000,
+  festivalFileBytes: 5_000_000,
 
   pingsPerDay: 3,
   alertsPerPage: 200,

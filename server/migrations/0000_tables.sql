@@ -54,6 +54,21 @@ CREATE TABLE "disclosures" (
 	CONSTRAINT "disclosures_owner_id_plan_id_friend_id_pk" PRIMARY KEY("owner_id","plan_id","friend_id")
 );
 --> statement-breakpoint
+CREATE TABLE "festival_marks" (
+	"user_id" uuid NOT NULL,
+	"festival_id" text NOT NULL,
+	"state" text NOT NULL,
+	CONSTRAINT "festival_marks_user_id_festival_id_pk" PRIMARY KEY("user_id","festival_id")
+);
+--> statement-breakpoint
+CREATE TABLE "festivals" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"place_id" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"owner_id" uuid NOT NULL,
 	"person_id" uuid NOT NULL,
@@ -97,6 +112,15 @@ CREATE TABLE "groups" (
 	"invite_code" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "groups_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "join_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "join_requests_once" UNIQUE("group_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_counts" (
@@ -157,6 +181,29 @@ CREATE TABLE "plans" (
 	CONSTRAINT "plans_trips_end" CHECK (kind = 'chapter' or end_date is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "proposal_people" (
+	"proposal_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"unavailable" text[],
+	"plan_id" uuid,
+	"declined" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "proposal_people_proposal_id_user_id_pk" PRIMARY KEY("proposal_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "proposals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"proposer_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"place_id" text,
+	"window_start" date NOT NULL,
+	"window_end" date NOT NULL,
+	"length_days" smallint NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"confirmed_start" date,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "proposals_confirmed_whole" CHECK (status <> 'confirmed' or (confirmed_start is not null and place_id is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"full" "bytea" NOT NULL,
@@ -197,6 +244,7 @@ ALTER TABLE "crossings" ADD CONSTRAINT "crossings_user_a_users_id_fk" FOREIGN KE
 ALTER TABLE "crossings" ADD CONSTRAINT "crossings_user_b_users_id_fk" FOREIGN KEY ("user_b") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disclosures" ADD CONSTRAINT "disclosures_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disclosures" ADD CONSTRAINT "disclosures_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "festival_marks" ADD CONSTRAINT "festival_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_requests" ADD CONSTRAINT "friend_requests_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -207,10 +255,16 @@ ALTER TABLE "hide_switches" ADD CONSTRAINT "hide_switches_owner_id_users_id_fk" 
 ALTER TABLE "hide_switches" ADD CONSTRAINT "hide_switches_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pings" ADD CONSTRAINT "pings_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pings" ADD CONSTRAINT "pings_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_plans" ADD CONSTRAINT "deleted_plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_proposal_id_proposals_id_fk" FOREIGN KEY ("proposal_id") REFERENCES "public"."proposals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_proposer_id_users_id_fk" FOREIGN KEY ("proposer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
@@ -228,10 +282,14 @@ CREATE INDEX "friend_requests_to" ON "friend_requests" USING btree ("to_id");-->
 CREATE INDEX "friendships_reverse" ON "friendships" USING btree ("user_b","user_a");--> statement-breakpoint
 CREATE INDEX "hide_switches_person" ON "hide_switches" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "group_members_user" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "join_requests_user" ON "join_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pings_pair" ON "pings" USING btree ("from_id","to_id","sent_at");--> statement-breakpoint
 CREATE INDEX "pings_to" ON "pings" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "deleted_plans_owner" ON "deleted_plans" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "plans_owner" ON "plans" USING btree ("owner_id","start_date");--> statement-breakpoint
 CREATE INDEX "plans_naming_people" ON "plans" USING gin ((selected_ids || hidden_from || shown_to)) WHERE selected_ids || hidden_from || shown_to <> '{}';--> statement-breakpoint
+CREATE INDEX "proposal_people_user" ON "proposal_people" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "proposal_people_plan" ON "proposal_people" USING btree ("plan_id");--> statement-breakpoint
+CREATE INDEX "proposals_proposer" ON "proposals" USING btree ("proposer_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE VIEW "public"."friend_links" AS (select user_a as user_id, user_b as friend_id from friendships union all select user_b, user_a from friendships);

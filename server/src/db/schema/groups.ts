@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, WITH_ZONE } from './columns';
 import { users } from './users';
 
@@ -24,5 +24,25 @@ export const groupMembers = pgTable(
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
     index('group_members_user').on(table.userId),
+  ],
+);
+
+/** A person's latest request to join a group. */
+export const joinRequests = pgTable(
+  'join_requests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, CASCADE),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    status: text().$type<'pending' | 'approved' | 'declined'>().notNull().default('pending'),
+    createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
+  },
+  (table) => [
+    unique('join_requests_once').on(table.groupId, table.userId),
+    index('join_requests_user').on(table.userId),
   ],
 );

@@ -1,0 +1,25 @@
+import type { FestivalMark } from '@timeline/core/festivals/schemas';
+import { date, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { CASCADE } from './columns';
+import { users } from './users';
+
+/** Those that the operator has imported. Bundled ones are computed, not stored. */
+export const festivals = pgTable('festivals', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  placeId: text().notNull(),
+  startDate: date().notNull(),
+  endDate: date().notNull(),
+});
+
+export const festivalMarks = pgTable(
+  'festival_marks',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    festivalId: text().notNull(),
+    state: text().$type<FestivalMark>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.festivalId] })],
+);
