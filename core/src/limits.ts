@@ -7,6 +7,9 @@ export const LIMITS = {
   friends: 2_500,
   pendingRequests: 2_500,
   blockedOrHidden: 5_000,
+  photoUploadBytes: 8 * 1024 * 1024,
+  photoMegapixels: 64,
+  photoSide: 1_280,
 
   plans: 5_000,
   tripDays: 90,

@@ -4,6 +4,7 @@ import { friendRoutes } from './friends/routes';
 import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { peopleRoutes } from './people/routes';
+import { photoRoutes } from './photos/routes';
 import { placeRoutes } from './places/routes';
 import { planRoutes } from './plans/routes';
 import type { Services } from './services';
@@ -15,6 +16,7 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   friendRoutes,
   healthRoutes,
   peopleRoutes,
+  photoRoutes,
   placeRoutes,
   planRoutes,
   timelineRoutes,

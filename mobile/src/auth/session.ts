@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Account } from '@timeline/core/people/schemas';
 import { create } from 'zustand';
 import { queryClient } from '@/api/query-client';
+import { forgetRecentPlaces } from '@/places/known-places';
 import { storeToken } from './credentials';
 
 export const ACCOUNT_STORAGE_KEY = 'account';
@@ -25,5 +26,5 @@ export async function setAccount(account: Account | null): Promise<void> {
 
 /** Ends the session on this device alone, as after a 401. Unsent edits stay for when that account returns. */
 export async function forgetSession(): Promise<void> {
-  await Promise.all([storeToken(null), setAccount(null)]);
+  await Promise.all([storeToken(null), setAccount(null), forgetRecentPlaces()]);
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { OnboardingScreen as default } from '@/auth/onboarding-screen';

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { SignInScreen as default } from '@/auth/sign-in-screen';

@@ -1,0 +1,117 @@
+import { useMutation } from '@tanstack/react-query';
+import { SIGN_IN_CODE_LENGTH, signInCodeSchema } from '@timeline/core/people/schemas';
+import { badInput, Refusal } from '@timeline/core/refusal';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { CodeField } from 'react-native-confirmation-code-field';
+import { answer, api } from '@/api/client';
+import { errorMessage } from '@/api/errors';
+import { AppMark } from '@/components/app-mark';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { InlineError } from '@/components/inline-error';
+import { toast } from '@/components/toast';
+import { themed } from '@/theme/themed';
+import { corner, space } from '@/theme/tokens';
+import { openSession } from './open-session';
+import { WelcomeFrame } from './welcome-frame';
+
+interface Props {
+  email: string;
+  resend: () => Promise<unknown>;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, resend, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  const [code, setCode] = useState('');
+
+  const verify = useMutation({
+    async mutationFn(typed: string) {
+      const { error } = signInCodeSchema.safeParse(typed);
+      if (error) throw badInput('invalid_input', error.issues[0]!.message);
+      const { token } = await answer(api.POST('/auth/verify', { body: { email, code: typed } }));
+      await openSession(token);
+    },
+    onError(error, typed) {
+      if (error instanceof Refusal && typed.length === SIGN_IN_CODE_LENGTH) setCode('');
+    },
+  });
+  const sendAgain = useMutation({
+    mutationFn: resend,
+    onSuccess: () => toast.done(t('auth.resent')),
+    onError: toast.error,
+  });
+
+  const type = (text: string): void => {
+    if (verify.isPending) return;
+    const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    setCode(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH) verify.mutate(digits);
+    else verify.reset();
+  };
+
+  return (
+    <WelcomeFrame
+      picture={<AppMark size={56} />}
+      title={t('auth.checkMail')}
+      message={t('auth.sentTo', { email })}
+    >
+      <CodeField
+        autoFocus
+        aria-label={t('auth.code')}
+        value={code}
+        onChangeText={type}
+        cellCount={SIGN_IN_CODE_LENGTH}
+        // Room for a code pasted with spaces.
+        maxLength={40}
+        keyboardType="number-pad"
+        textContentType="oneTimeCode"
+        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        rootStyle={styles.cells}
+        renderCell={({ index, symbol, isFocused }) => (
+          <View
+            aria-hidden
+            key={index}
+            style={[styles.cell, isFocused && styles.focused, verify.isError && styles.refused]}
+          >
+            <AppText size="lead" maxFontSizeMultiplier={1.3}>
+              {symbol}
+            </AppText>
+          </View>
+        )}
+      />
+      <InlineError message={verify.error && errorMessage(verify.error)} />
+      <Button label={t('auth.signIn')} busy={verify.isPending} onPress={() => verify.mutate(code)} />
+      <View style={styles.others}>
+        <Button
+          small
+          kind="text"
+          label={t('auth.resend')}
+          busy={sendAgain.isPending}
+          onPress={() => sendAgain.mutate()}
+        />
+        <Button small kind="text" label={t('auth.otherAddress')} onPress={onBack} />
+      </View>
+    </WelcomeFrame>
+  );
+}
+
+const useLook = themed((colours) => ({
+  cells: { gap: space.s },
+  cell: {
+    flex: 1,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colours.inputEdge,
+    borderRadius: corner.input,
+    backgroundColor: colours.card,
+  },
+  focused: { borderWidth: 2, borderColor: colours.accent },
+  refused: { borderColor: colours.red },
+  others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+}));

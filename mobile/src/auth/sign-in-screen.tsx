@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { emailSchema } from '@timeline/core/people/schemas';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { answer, api } from '@/api/client';
+import { errorMessage } from '@/api/errors';
+import { Button } from '@/components/button';
+import { FormInput } from '@/components/form-input';
+import { CodeStep } from './code-step';
+import { CrossingPicture } from './crossing-picture';
+import { WelcomeFrame } from './welcome-frame';
+
+const formSchema = z.object({ email: emailSchema });
+
+const sendCode = (email: string): Promise<unknown> => answer(api.POST('/auth/code', { body: { email } }));
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '' },
+  });
+  const send = useMutation({
+    mutationFn: sendCode,
+    onSuccess: (_, email) => setSentTo(email),
+    onError: (error) => setError('email', { message: errorMessage(error) }),
+  });
+  const submit = handleSubmit(({ email }) => send.isPending || send.mutate(email));
+
+  if (sentTo)
+    return <CodeStep email={sentTo} resend={() => sendCode(sentTo)} onBack={() => setSentTo(null)} />;
+  return (
+    <WelcomeFrame picture={<CrossingPicture />} title={t('auth.headline')} message={t('auth.pitch')}>
+      <FormInput
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        hint={t('auth.emailHint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void submit()}
+      />
+      <Button label={t('auth.sendCode')} busy={send.isPending} onPress={() => void submit()} />
+    </WelcomeFrame>
+  );
+}
