@@ -1,0 +1,69 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { dice, FEW_CITIES, randomDetails, randomStep } from '../testing/random-life';
+import { startTestServer } from '../testing/server';
+
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+
+const RANGE = 'from=2027-01-01&to=2027-12-31';
+
+/** Every response about other people that the viewer can ask for. Around and profiles are drawn from these. */
+async function everythingReceived(viewer, owner, planIds) {
+  const paths = [
+    `/timeline?${RANGE}`,
+    '/timeline?from=2027-03-13&to=2027-03-14',
+    `/friends/${owner.id}/view-of-me?${RANGE}`,
+    '/friends',
+    '/notifications',
+    '/plans',
+    ...planIds.map((id) => `/plans/${id}`),
+  ];
+  const answers = await Promise.all(paths.map((path) => viewer.call('GET', path)));
+  return Object.fromEntries(
+    answers.map(({ status, text, headers }, at) => [paths[at], `${status} ${headers.get('etag')} ${text}`]),
+  );
+}
+
+test.each([1, 2, 3])(
+  'changing a plan that someone cannot see changes no byte that they receive (seed %i)',
+  async (seed) => {
+    const roll = dice(seed);
+    const people = [];
+    for (const name of ['Viewer', 'Owner', 'Third'])
+      people.push(await server.member(name, roll.pick(FEW_CITIES)));
+    const [viewer, owner, third] = people;
+    await server.befriend(owner, viewer, third);
+    for (const day of [10, 18, 26])
+      await owner.trip(roll.pick(FEW_CITIES), `2027-03-${day}`, `2027-03-${day + 3}`);
+    for (let step = 0; step < 50; step++) await randomStep(roll, people);
+    await owner.call('DELETE', `/friends/${viewer.id}/block`);
+    await viewer.call('DELETE', `/friends/${owner.id}/block`);
+    await server.befriend(owner, viewer);
+    await owner.ok('PUT', `/friends/${viewer.id}/hide-trips`, { hidden: false });
+
+    const unseenDetails = () => {
+      const details = randomDetails(roll, [viewer.id, third.id]);
+      return roll.pick([
+        { ...details, hiddenFrom: [viewer.id] },
+        { ...details, audience: 'selected', selectedIds: [third.id] },
+        // The viewer never goes to Japan.
+        { ...details, audience: 'crossing', placeId: '1850147' },
+      ]);
+    };
+
+    const { plans } = await owner.ok('GET', '/plans');
+    const planIds = plans.map(({ id }) => id);
+    expect(plans.length).toBeGreaterThan(2);
+    for (const plan of plans) {
+      await owner.savePlan({ ...plan, ...unseenDetails() });
+      const before = await everythingReceived(viewer, owner, planIds);
+      expect(before[`/plans/${plan.id}`]).toMatch(/^404/);
+      for (let change = 0; change < 3; change++) {
+        await owner.savePlan({ ...plan, ...unseenDetails() });
+        expect(await everythingReceived(viewer, owner, planIds)).toEqual(before);
+      }
+      await owner.savePlan(plan);
+    }
+  },
+);
