@@ -18,6 +18,7 @@ export function TabsLayout(): ReactElement {
     <NativeTabs
       sidebarAdaptable
       tintColor={colours.accent}
+      iconColor={{ default: colours.secondary, selected: colours.accent }}
       indicatorColor={colours.accentTint}
       backgroundColor={Platform.OS === 'android' ? colours.card : undefined}
       labelVisibilityMode="labeled"
