@@ -24,6 +24,8 @@ export const LIMITS = {
   tips: 5_000,
   venueName: 120,
   tipNote: 280,
+  shortlist: 5_000,
+  pastedLines: 500,
 
   groupName: 60,
   groups: 200,

@@ -204,6 +204,23 @@ CREATE TABLE "proposals" (
 	CONSTRAINT "proposals_confirmed_whole" CHECK (status <> 'confirmed' or (confirmed_start is not null and place_id is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "shortlisted_venues" (
+	"owner_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"venue_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"venue_name" text NOT NULL,
+	"venue_key" text NOT NULL,
+	"category" text NOT NULL,
+	"note" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"full" "bytea" NOT NULL,
@@ -265,6 +282,8 @@ ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_proposal_id_propos
 ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposal_people" ADD CONSTRAINT "proposal_people_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_proposer_id_users_id_fk" FOREIGN KEY ("proposer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlisted_venues" ADD CONSTRAINT "shortlisted_venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tips" ADD CONSTRAINT "tips_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
@@ -291,5 +310,7 @@ CREATE INDEX "plans_naming_people" ON "plans" USING gin ((selected_ids || hidden
 CREATE INDEX "proposal_people_user" ON "proposal_people" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "proposal_people_plan" ON "proposal_people" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "proposals_proposer" ON "proposals" USING btree ("proposer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shortlisted_venues_owner" ON "shortlisted_venues" USING btree ("owner_id","place_id",md5(venue_key));--> statement-breakpoint
+CREATE UNIQUE INDEX "tips_owner_venue" ON "tips" USING btree ("owner_id","place_id",md5(venue_key));--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE VIEW "public"."friend_links" AS (select user_a as user_id, user_b as friend_id from friendships union all select user_b, user_a from friendships);

@@ -9,6 +9,7 @@ import { placeRoutes } from './places/routes';
 import { planRoutes } from './plans/routes';
 import type { Services } from './services';
 import { timelineRoutes } from './timeline/routes';
+import { tipRoutes } from './tips/routes';
 
 export const FEATURES: ((api: Api, services: Services) => void)[] = [
   alertRoutes,
@@ -20,4 +21,5 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   placeRoutes,
   planRoutes,
   timelineRoutes,
+  tipRoutes,
 ];

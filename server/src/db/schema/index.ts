@@ -8,4 +8,5 @@ export * from './guards';
 export * from './pings';
 export * from './plans';
 export * from './proposals';
+export * from './tips';
 export * from './users';
