@@ -1,10 +1,13 @@
+import { addDays, dayOnDevice } from '@timeline/core/days';
 import { onTestFinished } from 'vitest';
+import { openStore, type StoreLocation } from '../server/src/db/store';
 import { serverFile } from '../server/src/paths';
 import { spawnServer } from '../server/src/testing/server-process';
 import { createTestDatabase } from '../server/src/testing/store';
 
 /** The long forms run the same checks many more times. */
-export const rounds = (quick: number, long: number) => (process.env.LONG ? long : quick);
+export const LONG = Boolean(process.env.LONG);
+export const rounds = (quick: number, long: number) => (LONG ? long : quick);
 
 /** A process that is killed when the test ends, if it has not ended by then. */
 export function spawnForTest(...args: Parameters<typeof spawnServer>) {
@@ -32,4 +35,16 @@ export async function emptyPostgresDatabase() {
 /** The same numbers, from 0 up to 1, on every run. */
 export function seededRandom(seed: number) {
   return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+export async function openForTest(location: StoreLocation) {
+  const store = await openStore(location);
+  onTestFinished(() => store.close());
+  return store.db;
+}
+
+/** A trip of whole days, counted from a week ahead so that it is in the future in every time zone. */
+export function tripAhead(city: string, startsIn: number, days = 1) {
+  const startDate = addDays(dayOnDevice(new Date()), 7 + startsIn);
+  return { city, startDate, endDate: addDays(startDate, days - 1) };
 }
