@@ -3,6 +3,7 @@ import cookie from '@fastify/cookie';
 import etag from '@fastify/etag';
 import Fastify, { type FastifyInstance } from 'fastify';
 import withoutScope from 'fastify-plugin';
+import { sendAlerts } from './alerts/sender';
 import { guardRoutes } from './http/access';
 import { answerError, answerUnknownRoute } from './http/errors';
 import { useSchemas } from './http/schemas';
@@ -25,6 +26,7 @@ export function buildApp(
   });
   app.setErrorHandler(answerError);
   sweepExpiredRows(app, services);
+  sendAlerts(app, services);
 
   if (beforeRoutes) app.register(withoutScope(beforeRoutes));
 

@@ -5,6 +5,7 @@ import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { peopleRoutes } from './people/routes';
 import { photoRoutes } from './photos/routes';
+import { pingRoutes } from './pings/routes';
 import { placeRoutes } from './places/routes';
 import { planRoutes } from './plans/routes';
 import type { Services } from './services';
@@ -18,6 +19,7 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   healthRoutes,
   peopleRoutes,
   photoRoutes,
+  pingRoutes,
   placeRoutes,
   planRoutes,
   timelineRoutes,

@@ -1,16 +1,19 @@
+import type { Notifier } from '@timeline/core/alerts/notifier';
+import { createLocalNotifier } from './alerts/local-notifier';
 import { type KeyedHash, openKeyedHash } from './auth/keyed-hash';
 import { createMailer, type Mailer } from './auth/mailer';
 import type { Database, Store } from './db/store';
 import { type Gazetteer, openGazetteer } from './places/gazetteer';
 import type { Settings } from './settings';
 
-/** What routes need from outside the code. Tests swap the mailer and the clock. */
+/** What routes need from outside the code. Tests swap the mailer, the notifier and the clock. */
 export interface Services {
   settings: Settings;
   store: Store;
   db: Database;
   gazetteer: Gazetteer;
   mailer: Mailer;
+  notifier: Notifier;
   keyedHash: KeyedHash;
   now: () => Date;
 }
@@ -22,6 +25,7 @@ export async function createServices(settings: Settings, store: Store): Promise<
     db: store.db,
     gazetteer: openGazetteer(),
     mailer: createMailer(settings),
+    notifier: createLocalNotifier(store.db),
     keyedHash: await openKeyedHash(store.db, settings.secretKey),
     now: () => new Date(),
   };

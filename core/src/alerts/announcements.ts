@@ -1,4 +1,4 @@
-import type { Alert, AlertText } from './schemas';
+import type { Alert, Announcement } from './schemas';
 
 const TITLES_QUOTED = 2;
 const SHOWN_SINGLY = 3;
@@ -14,9 +14,10 @@ export function inBatches<Batched extends Pick<Alert, 'batchId'>>(alerts: Batche
 }
 
 /** One notification for one or more alerts. */
-export function announcementOf(alerts: Alert[]): AlertText {
+export function announcementOf(alerts: Alert[]): Announcement {
   const { title, body, path } = alerts[0]!;
-  if (alerts.length === 1) return { title, body, path };
+  const alertIds = alerts.map(({ id }) => id);
+  if (alerts.length === 1) return { title, body, path, alertIds };
   const quoted = alerts
     .slice(0, TITLES_QUOTED)
     .map((alert) => (alert.type === 'ping' ? `${alert.title}: ${alert.body}` : alert.title));
@@ -25,11 +26,12 @@ export function announcementOf(alerts: Alert[]): AlertText {
     title: `${alerts.length} new ${alerts.every(({ type }) => type === 'crossing') ? 'crossings' : 'alerts'}`,
     body: [...quoted, ...(rest > 0 ? [`${rest} more`] : [])].join(' · '),
     path: alerts.every((alert) => alert.path === path) ? path : '/alerts',
+    alertIds,
   };
 }
 
 /** What a device shows for alerts given newest first: one for each batch, oldest first, or one for all after a long absence. */
-export function announcementsOf(alerts: Alert[]): AlertText[] {
+export function announcementsOf(alerts: Alert[]): Announcement[] {
   const batches = inBatches(alerts).reverse();
   return (batches.length > SHOWN_SINGLY ? [alerts] : batches).map(announcementOf);
 }

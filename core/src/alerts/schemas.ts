@@ -31,7 +31,8 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export type AlertText = Pick<Alert, 'title' | 'body' | 'path'>;
 
-export const announcementSchema = alertSchema.pick({ title: true, body: true, path: true });
+export const announcementSchema = alertSchema.pick({ title: true, body: true, path: true }).extend({ alertIds: z.array(z.string()) });
+export type Announcement = z.infer<typeof announcementSchema>;
 
 export const alertPageSchema = z.object({
   notifications: z.array(alertSchema),
@@ -41,7 +42,6 @@ export const alertPageSchema = z.object({
 
 export const unreadSchema = z.object({
   count: z.number(),
-  types: z.array(alertTypeSchema),
   /** Changes whenever the set of unread alerts does. */
   version: z.string(),
 });

@@ -2,6 +2,10 @@
 export const queryKeys = {
   account: ['account'],
 
+  alerts: ['alerts'],
+  unreadAlerts: ['unread-alerts'],
+  notificationPermission: ['notification-permission'],
+
   friends: ['friends'],
   invite: (code: string) => ['invite', code],
 

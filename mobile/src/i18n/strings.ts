@@ -1,13 +1,17 @@
+import { alerts } from '@/alerts/strings';
 import { auth } from '@/auth/strings';
 import { common } from '@/components/strings';
 import { navigation } from '@/navigation/strings';
+import { pings } from '@/pings/strings';
 import { photos } from '@/photos/strings';
 import { places } from '@/places/strings';
 
 export const strings = {
+  alerts,
   auth,
   common,
   navigation,
+  pings,
   photos,
   places,
 };

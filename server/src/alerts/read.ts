@@ -1,12 +1,50 @@
-import type { Alert, AlertText } from '@timeline/core/alerts/schemas';
+import type { Alert, AlertText, Unread } from '@timeline/core/alerts/schemas';
 import { crossingText, disclosureText, NOTICE_TEXTS } from '@timeline/core/alerts/text';
 import { isChapter } from '@timeline/core/plans/chapters';
-import { and, desc, eq, isNotNull, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { alerts, crossings, disclosures, plans, users } from '../db/schema';
+import type { Database } from '../db/store';
 import type { Services } from '../services';
 
 const myPlans = alias(plans, 'my_plans');
+
+const isItsCrossing = eq(crossings.id, alerts.subjectId);
+const isItsDisclosure = and(
+  eq(disclosures.ownerId, alerts.userId),
+  eq(disclosures.planId, alerts.planId),
+  eq(disclosures.friendId, alerts.friendId),
+);
+const stillStands = or(
+  isNotNull(disclosures.planId),
+  and(not(alerts.silent), or(ne(alerts.type, 'crossing'), isNotNull(crossings.id))),
+);
+
+export const isAmong = (ids: string[]): SQL => sql`${alerts.id} = any(${sql.param(ids)}::uuid[])`;
+
+/** Its switch is on now, not only when it was stored. */
+export const stillWanted = sql`(select (alert_switches -> ${alerts.alertSwitch})::boolean from users reader where reader.id = ${alerts.userId})`;
+
+// A Date would drop the microseconds that order the alerts of one write.
+const cursor = sql<string>`(extract(epoch from ${alerts.createdAt}) * 1000000)::bigint || '_' || ${alerts.id}`;
+
+export function olderThan(pageCursor: string): SQL {
+  const [microseconds, id] = pageCursor.split('_');
+  return sql`(${alerts.createdAt}, ${alerts.id}) < ('epoch'::timestamptz + ${`${microseconds} microseconds`}::interval, ${id}::uuid)`;
+}
+
+export async function unreadOf(db: Database, userId: string): Promise<Unread> {
+  const [unread] = await db
+    .select({
+      count: count(),
+      version: sql<string>`md5(coalesce(string_agg(${alerts.id}::text, '' order by ${alerts.id}), ''))`,
+    })
+    .from(alerts)
+    .leftJoin(crossings, isItsCrossing)
+    .leftJoin(disclosures, isItsDisclosure)
+    .where(and(eq(alerts.userId, userId), not(alerts.read), stillStands));
+  return unread!;
+}
 
 /**
  * Alerts that still stand, newest first, in the words that are true now. The list and the sender both read
@@ -16,10 +54,11 @@ export async function readAlerts(
   { db, gazetteer }: Pick<Services, 'db' | 'gazetteer'>,
   which: SQL | undefined,
   most: number,
-): Promise<(Alert & { userId: string })[]> {
+): Promise<(Alert & { userId: string; cursor: string })[]> {
   const rows = await db
     .select({
       alert: alerts,
+      cursor,
       friendName: users.displayName,
       crossing: { level: crossings.level, spans: crossings.spans },
       myPlan: { kind: myPlans.kind, audience: myPlans.audience },
@@ -28,7 +67,7 @@ export async function readAlerts(
     })
     .from(alerts)
     .innerJoin(users, eq(users.id, alerts.friendId))
-    .leftJoin(crossings, eq(crossings.id, alerts.subjectId))
+    .leftJoin(crossings, isItsCrossing)
     .leftJoin(myPlans, eq(myPlans.id, alerts.planId))
     .leftJoin(
       plans,
@@ -37,23 +76,8 @@ export async function readAlerts(
         sql`case when ${crossings.userA} = ${alerts.userId} then ${crossings.planB} else ${crossings.planA} end`,
       ),
     )
-    .leftJoin(
-      disclosures,
-      and(
-        eq(disclosures.ownerId, alerts.userId),
-        eq(disclosures.planId, alerts.planId),
-        eq(disclosures.friendId, alerts.friendId),
-      ),
-    )
-    .where(
-      and(
-        which,
-        or(
-          isNotNull(disclosures.planId),
-          and(not(alerts.silent), or(ne(alerts.type, 'crossing'), isNotNull(crossings.id))),
-        ),
-      ),
-    )
+    .leftJoin(disclosures, isItsDisclosure)
+    .where(and(which, stillStands))
     .orderBy(desc(alerts.createdAt), desc(alerts.id))
     .limit(most);
 
@@ -90,6 +114,7 @@ export async function readAlerts(
       silent,
       read,
       createdAt: createdAt.toISOString(),
+      cursor: row.cursor,
       ...textOf(row),
     };
   });

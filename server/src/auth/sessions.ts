@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { sessions } from '../db/schema';
@@ -73,7 +73,9 @@ export async function signIn(
   return { token: null, onboarded };
 }
 
+export const isSessionOf = (request: FastifyRequest): SQL => eq(sessions.tokenHash, hashOf(sessionToken(request)!));
+
 export async function signOut({ db }: Services, reply: FastifyReply): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(sessionToken(reply.request)!)));
+  await db.delete(sessions).where(isSessionOf(reply.request));
   reply.clearCookie(COOKIE, { path: COOKIE_PATH });
 }

@@ -1,0 +1,2 @@
+/** A closed tab cannot check. */
+export const scheduleBackgroundCheck = async (): Promise<void> => {};
