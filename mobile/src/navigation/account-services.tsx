@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
+import { AlertListener } from '@/alerts/alert-listener';
 
 /** Whatever runs for as long as one account is signed in. It is mounted afresh for each account. */
 export function AccountServices({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  return (
+    <>
+      {children}
+      <AlertListener />
+    </>
+  );
 }

@@ -45,3 +45,7 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
+
+jest.mock('expo-notifications', () => require('./notification-centre').expoNotifications);
+jest.mock('expo-task-manager', () => require('./notification-centre').expoTaskManager);
+jest.mock('expo-background-task', () => require('./notification-centre').expoBackgroundTask);
