@@ -14,6 +14,7 @@ export const LIMITS = {
   plans: 5_000,
   tripDays: 90,
   planNote: 200,
+  planBatch: 500,
   peoplePerList: 5_000,
   groupsPerPlan: 200,
   timelineDays: 1_097,

@@ -7,6 +7,7 @@ import { peopleRoutes } from './people/routes';
 import { photoRoutes } from './photos/routes';
 import { pingRoutes } from './pings/routes';
 import { placeRoutes } from './places/routes';
+import { planBatchRoutes } from './plans/batch';
 import { planRoutes } from './plans/routes';
 import type { Services } from './services';
 import { timelineRoutes } from './timeline/routes';
@@ -21,6 +22,7 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   photoRoutes,
   pingRoutes,
   placeRoutes,
+  planBatchRoutes,
   planRoutes,
   timelineRoutes,
   tipRoutes,

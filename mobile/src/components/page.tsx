@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/navigation/go-back';
+import { OfflineBanner } from '@/offline/offline-banner';
 import { themed } from '@/theme/themed';
 import { size, space } from '@/theme/tokens';
 import { FLOATING_CLEARANCE } from './floating-button';
@@ -65,6 +66,7 @@ export function Page({
           leading={back && <RoundButton icon="arrow-left" label={t('common.back')} onPress={goBack} />}
           actions={actions}
         />
+        <OfflineBanner />
       </View>
       {scroll ? (
         <ScrollView

@@ -3,6 +3,7 @@ import { auth } from '@/auth/strings';
 import { common } from '@/components/strings';
 import { navigation } from '@/navigation/strings';
 import { pings } from '@/pings/strings';
+import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
 import { places } from '@/places/strings';
 
@@ -12,6 +13,7 @@ export const strings = {
   common,
   navigation,
   pings,
+  offline,
   photos,
   places,
 };

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { AlertListener } from '@/alerts/alert-listener';
+import { OfflineServices } from '@/offline/offline-services';
 
 /** Whatever runs for as long as one account is signed in. It is mounted afresh for each account. */
 export function AccountServices({ children }: { children: ReactNode }): ReactNode {
   return (
-    <>
+    <OfflineServices>
       {children}
       <AlertListener />
-    </>
+    </OfflineServices>
   );
 }

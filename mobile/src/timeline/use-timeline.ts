@@ -5,11 +5,14 @@ import { openingRange, yearRange, yearsBeyond } from '@timeline/core/timeline/ra
 import { useMemo } from 'react';
 import { answer, api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
+import { useTimelineOverlay } from '@/offline/use-timeline-overlay';
 import { currentDay } from '@/utils/use-today';
 
 export interface TimelineQuery {
   /** The viewer's row is first. */
   data: RangedTimeline | undefined;
+  /** The user's plans with an edit that the server has yet to take. */
+  pendingIds: ReadonlySet<string>;
   error: unknown;
   refetch: () => Promise<unknown>;
   /** Whether the `days` asked for are in `data` yet. */
@@ -58,6 +61,6 @@ export function useTimeline({ groupId, days }: { groupId?: string; days?: Span }
     })),
     combine: gather,
   });
-  const data = useMemo(() => main && mergeTimelines(main, parts), [main, parts]);
-  return { data, error, refetch, beyond };
+  const synced = useMemo(() => main && mergeTimelines(main, parts), [main, parts]);
+  return { ...useTimelineOverlay(synced, groupId), error, refetch, beyond };
 }

@@ -18,12 +18,12 @@ type Needs = Pick<Services, 'gazetteer' | 'now'>;
 const NO_DAYS = { startDate: FIRST_DAY, endDate: FIRST_DAY };
 
 /** Stores the difference between two states of an owner's plans, with the crossings and alerts that follow from it. */
-async function store(
+export async function store(
   tx: Database,
   needs: Needs,
   before: StoredPlan[],
   after: StoredPlan[],
-  edit?: { id: string; chain: string; step: number },
+  editsByPlanId?: ReadonlyMap<string, PlanInput['edit']>,
 ): Promise<void> {
   const [wasThere, isThere] = [new Set(before), new Set(after)];
   const replaced = before.filter((plan) => !isThere.has(plan));
@@ -32,13 +32,38 @@ async function store(
   if (touched.length === 0) return;
 
   const rows = changed.map((plan): StoredPlan => {
-    if (plan.id === edit?.id) return { ...plan, editChain: edit.chain, editStep: edit.step };
+    const edit = editsByPlanId?.get(plan.id);
+    if (edit) return { ...plan, editChain: edit.chain, editStep: edit.step };
     const sameVersion = replaced.some(({ id, version }) => id === plan.id && version === plan.version);
     return sameVersion ? plan : { ...plan, editChain: null, editStep: null };
   });
   const goneIds = replaced.map(({ id }) => id).filter((id) => !changed.some((plan) => plan.id === id));
   if (!(await writePlans(tx, rows, goneIds))) throw notFound('plan');
   await refreshCrossings(tx, needs, touched[0]!.ownerId, { days: outerSpan(touched.map(spanOf)) });
+}
+
+export function withInputSaved(
+  { gazetteer, now }: Needs,
+  plans: readonly Plan[],
+  input: PlanInput,
+  { followsOwnEdit, ...ids }: { id: string; ownerId: string; returnPlanId: string; followsOwnEdit: boolean },
+): Plan[] {
+  const place = requirePlace(gazetteer, input.placeId);
+  return withPlanSaved(
+    plans,
+    { ...input, placeId: place.id, baseVersion: followsOwnEdit ? null : input.baseVersion },
+    {
+      ...ids,
+      countryCode: place.countryCode,
+      now: now().toISOString(),
+      cityName: (placeId) => gazetteer.find(placeId)!.name,
+    },
+  );
+}
+
+export function checkPlanCount(count: number): void {
+  if (count > LIMITS.plans)
+    throw conflict('too_many_plans', `You can keep ${LIMITS.plans} plans. Delete some old ones first.`);
 }
 
 /** Call it inside `inTransaction`. */
@@ -49,8 +74,6 @@ export async function savePlan(
   id: string,
   input: PlanInput,
 ): Promise<Plan> {
-  const { gazetteer, now } = needs;
-  const place = requirePlace(gazetteer, input.placeId);
   const wishedReturnId = input.returnPlanId && input.returnPlanId !== id ? input.returnPlanId : randomUUID();
   await lockPersonAndFriendships(tx, ownerId);
   const days = isChapter(input)
@@ -64,21 +87,14 @@ export async function savePlan(
   const followsOwnEdit = stored && edit && stored.editChain === edit.chain;
   if (followsOwnEdit && edit.step <= stored.editStep!) return stored;
 
-  const after = withPlanSaved(
-    plans,
-    { ...input, placeId: place.id, baseVersion: followsOwnEdit ? null : input.baseVersion },
-    {
-      id,
-      ownerId,
-      countryCode: place.countryCode,
-      now: now().toISOString(),
-      returnPlanId: usedIds.includes(wishedReturnId) ? randomUUID() : wishedReturnId,
-      cityName: (placeId) => gazetteer.find(placeId)!.name,
-    },
-  );
-  if (count + after.length - plans.length > LIMITS.plans)
-    throw conflict('too_many_plans', `You can keep ${LIMITS.plans} plans. Delete some old ones first.`);
-  await store(tx, needs, plans, after, edit ? { id, ...edit } : undefined);
+  const after = withInputSaved(needs, plans, input, {
+    id,
+    ownerId,
+    followsOwnEdit: !!followsOwnEdit,
+    returnPlanId: usedIds.includes(wishedReturnId) ? randomUUID() : wishedReturnId,
+  });
+  checkPlanCount(count + after.length - plans.length);
+  await store(tx, needs, plans, after, new Map([[id, edit]]));
   return after.find((plan) => plan.id === id)!;
 }
 

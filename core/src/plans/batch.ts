@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { Refusal, refusalSchema } from '../refusal';
+import { idSchema } from '../text';
+import { withExclusions, withPlanDeleted } from './save';
+import { exclusionsSchema, type Plan, type PlanInput, planInputSchema } from './schemas';
+
+const planEditSchema = z.object({
+  planId: idSchema,
+  /** Null deletes the plan. */
+  input: planInputSchema.nullable(),
+  /** Applied to the stored plan should this save be refused. */
+  exclusions: exclusionsSchema.optional(),
+});
+export type PlanEdit = z.infer<typeof planEditSchema>;
+
+/** The body of `POST /plans/batch`. */
+export const planBatchSchema = z.object({
+  edits: z
+    .array(planEditSchema)
+    .min(1, 'Send at least one edit.')
+    .max(LIMITS.planBatch, `Send at most ${LIMITS.planBatch} edits at a time.`),
+});
+
+/** For each edit, in order: why it was refused, or null. */
+export const planBatchAnswerSchema = z.object({ refusals: z.array(refusalSchema.nullable()) });
+
+/**
+ * An owner's plans after a run of edits. When one save of a plan is refused, so are its others: an earlier, more open
+ * version must not land alone. The run then starts again without them, since other edits may have relied on them.
+ */
+export function withEditsApplied<Edit extends PlanEdit>(
+  start: readonly Plan[],
+  edits: readonly Edit[],
+  save: (plans: readonly Plan[], input: PlanInput, edit: Edit) => Plan[],
+  now: string,
+): { plans: Plan[]; refusals: Map<Edit, Refusal> } {
+  const refusals = new Map<Edit, Refusal>();
+  let plans = [...start];
+  for (let at = 0; at < edits.length; at++) {
+    const edit = edits[at]!;
+    if (refusals.has(edit)) continue;
+    try {
+      plans = edit.input ? save(plans, edit.input, edit) : withPlanDeleted(plans, edit.planId);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const alike = edits.filter(({ planId, input }) => planId === edit.planId && !input === !edit.input);
+      for (const other of alike) refusals.set(other, error);
+      if (alike[0] === edit) continue;
+      plans = [...start];
+      at = -1;
+    }
+  }
+  for (const [planId, { exclusions }] of new Map([...refusals.keys()].map((edit) => [edit.planId, edit]))) {
+    if (exclusions)
+      plans = plans.map((plan) => (plan.id === planId ? withExclusions(plan, exclusions, now) : plan));
+  }
+  return { plans, refusals };
+}

@@ -1,0 +1,37 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useProfile } from '@/auth/profile';
+import { useFriends } from '@/friends/use-friends';
+import { useOwnPlans } from '@/plans/use-own-plans';
+import { useTimeline } from '@/timeline/use-timeline';
+import { keepCaching, restoreCache } from './cache';
+import { updateQueue } from './queue-store';
+import { keepSyncing } from './sync';
+
+/** Holds the screens back for the moment that it takes to read the account's cache and queue from the device. */
+export function OfflineServices({ children }: { children: ReactNode }): ReactNode {
+  const { id } = useProfile();
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    const stop = keepCaching(id);
+    void Promise.allSettled([restoreCache(id), updateQueue(id)]).then(() => setRestored(true));
+    return stop;
+  }, [id]);
+
+  if (!restored) return null;
+  return (
+    <>
+      <KeepSynced accountId={id} />
+      {children}
+    </>
+  );
+}
+
+/** Planning offline needs these three, whichever screens have been opened. */
+function KeepSynced({ accountId }: { accountId: string }): null {
+  useOwnPlans();
+  useFriends();
+  useTimeline();
+  useEffect(() => keepSyncing(accountId), [accountId]);
+  return null;
+}
