@@ -1,6 +1,8 @@
 import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
+import { festivalRoutes } from './festivals/routes';
 import { friendRoutes } from './friends/routes';
+import { groupRoutes } from './groups/routes';
 import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { peopleRoutes } from './people/routes';
@@ -9,6 +11,7 @@ import { pingRoutes } from './pings/routes';
 import { placeRoutes } from './places/routes';
 import { planBatchRoutes } from './plans/batch';
 import { planRoutes } from './plans/routes';
+import { proposalRoutes } from './proposals/routes';
 import type { Services } from './services';
 import { timelineRoutes } from './timeline/routes';
 import { tipRoutes } from './tips/routes';
@@ -16,7 +19,9 @@ import { tipRoutes } from './tips/routes';
 export const FEATURES: ((api: Api, services: Services) => void)[] = [
   alertRoutes,
   authRoutes,
+  festivalRoutes,
   friendRoutes,
+  groupRoutes,
   healthRoutes,
   peopleRoutes,
   photoRoutes,
@@ -24,6 +29,7 @@ export const FEATURES: ((api: Api, services: Services) => void)[] = [
   placeRoutes,
   planBatchRoutes,
   planRoutes,
+  proposalRoutes,
   timelineRoutes,
   tipRoutes,
 ];

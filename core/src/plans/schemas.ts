@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { daySchema } from '../days';
+import { festivalIdSchema } from '../festivals/schemas';
 import { LIMITS } from '../limits';
 import { placeIdSchema, placeSchema, placesByIdSchema } from '../places/schemas';
 import { spanSchema } from '../spans';
@@ -40,10 +41,7 @@ export const planInputSchema = z.object({
   note: freeText('A note', LIMITS.planNote).nullish(),
   arrivalTime: arrivalTimeSchema.nullish(),
   flightNumber: flightNumberSchema.nullish(),
-  festivalId: z
-    .string()
-    .regex(/^[\w-]{1,100}$/, 'That is not a festival id.')
-    .nullish(),
+  festivalId: festivalIdSchema.nullish(),
   source: planSourceSchema.nullish(),
   /** The version that was edited; 0 for a new plan. */
   baseVersion: z.int32().min(0).nullish(),

@@ -9,6 +9,14 @@ export const queryKeys = {
   friends: ['friends'],
   invite: (code: string) => ['invite', code],
 
+  festivals: ['festivals'],
+
+  groups: ['groups'],
+  groupLink: (code: string) => ['groups', 'link', code],
+  joinRequests: (groupId: string) => ['groups', 'requests', groupId],
+  proposals: ['proposals'],
+  proposal: (id: string) => ['proposals', id],
+
   placeSearch: (text: string) => ['place-search', text],
 
   plans: ['plans'],

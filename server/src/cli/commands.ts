@@ -15,6 +15,11 @@ export const COMMANDS: Record<string, Command> = {
     summary: 'Serve the API and the web app (the default)',
     load: async () => (await import('./serve')).serve,
   },
+  'import-festivals': {
+    args: ['file'],
+    summary: 'Add or correct festivals from a JSON file',
+    load: async () => (await import('../festivals/import')).importFestivals,
+  },
   backup: {
     args: ['file'],
     summary: 'Write the whole database to a new file',

@@ -1,5 +1,5 @@
 import type { FriendList } from '@timeline/core/people/schemas';
-import { and, asc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, type Column, eq, not, type SQL, sql } from 'drizzle-orm';
 import { blocks, friendLinks, friendRequests, friendships, hideSwitches, users } from '../db/schema';
 import type { Database } from '../db/store';
 import { personColumns, personOf } from '../people/queries';
@@ -21,12 +21,21 @@ export const isBlock = (ownerId: string, personId: string): SQL =>
 export const areFriends = async (db: Database, one: string, other: string): Promise<boolean> =>
   (await db.$count(friendships, isPair(one, other))) > 0;
 
-/** SQL: whether the viewer may see a person's name and photo: themselves, a friend, an asker or a group mate, and no block. */
+/** SQL: whether either has blocked the other. */
+export const blockBetween = (one: string, other: string | Column): SQL<boolean> => sql`exists (
+  select from blocks where (owner_id, person_id) in ((${one}::uuid, ${other}::uuid), (${other}::uuid, ${one}::uuid)))`;
+
+/**
+ * SQL: whether the viewer may see a person's name and photo: themselves, a friend, a group mate, or someone asking
+ * to be their friend or to join a group they run, and no block.
+ */
 export const knows = (viewerId: string, personId: string): SQL<boolean> => sql`(
   ${viewerId}::uuid = ${personId}::uuid or (
-    not exists (select from blocks where ${isBlock(viewerId, personId)} or ${isBlock(personId, viewerId)})
+    not ${blockBetween(viewerId, personId)}
     and (exists (select from friendships where ${isPair(viewerId, personId)})
       or exists (select from friend_requests where ${isRequest(personId, viewerId)} and not muted)
+      or exists (select from group_members own join join_requests asked using (group_id)
+        where own.user_id = ${viewerId} and own.admin and asked.user_id = ${personId} and asked.status = 'pending')
       or exists (select from group_members own join group_members theirs using (group_id)
         where own.user_id = ${viewerId} and theirs.user_id = ${personId}))))`;
 

@@ -4,6 +4,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { storeAlerts } from '../alerts/store';
 import { blocks, friendLinks, friendRequests, friendships } from '../db/schema';
 import type { Database } from '../db/store';
+import { dropInvitations } from '../proposals/proposing';
 import { dropAlerts } from './pair';
 import { areFriends, isBlock, isPair, isRequest, pairOf } from './queries';
 
@@ -74,8 +75,13 @@ export async function askToBeFriends(
 
 export async function endFriendship(tx: Database, userId: string, otherId: string): Promise<void> {
   await tx.delete(friendships).where(isPair(userId, otherId));
-  await dropAlerts(tx, userId, otherId, ['friendAccepted', 'ping']);
-  await dropAlerts(tx, otherId, userId, ['friendAccepted', 'ping']);
+  for (const [one, other] of [
+    [userId, otherId],
+    [otherId, userId],
+  ] as const) {
+    await dropAlerts(tx, one, other, ['friendAccepted', 'ping', 'tripProposed', 'tripConfirmed']);
+    await dropInvitations(tx, one, other);
+  }
 }
 
 /** Unfriends, declines or withdraws, whichever applies. A request that met a block stays pending. */
