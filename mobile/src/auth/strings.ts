@@ -1,5 +1,5 @@
 export const auth = {
-  headline: 'See where your paths cross',
+  headline: 'See where paths cross',
   pitch: 'Your friends’ homes and trips on one timeline. No tracking and no feed.',
   sample: { home: 'Köln', trip: 'Lisbon', friendHome: 'Oslo', neighbour: 'Porto' },
   email: 'E-mail address',

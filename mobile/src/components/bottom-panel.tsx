@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '@/theme/themed';
 import { corner, SHEET_MS, space } from '@/theme/tokens';
-import { Overlay } from './overlay';
+import { Outside, Overlay } from './overlay';
 
 interface Props {
   label: string;
@@ -34,7 +34,7 @@ export default function BottomPanel({ label, onClose, scroll, header, children }
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <GestureHandlerRootView style={styles.fill}>
           <Animated.View style={[styles.scrim, fade]}>
-            <Pressable aria-hidden tabIndex={-1} onPress={() => sheet.current?.close()} style={styles.fill} />
+            <Outside onPress={() => sheet.current?.close()} />
           </Animated.View>
           <BottomSheet
             ref={sheet}
@@ -48,6 +48,8 @@ export default function BottomPanel({ label, onClose, scroll, header, children }
             enableDynamicSizing={scroll}
             maxDynamicContentSize={height - topInset}
             enableContentPanningGesture={scroll}
+            // Unclipped: a browser would scroll a clipped box to reach a focused input while the sheet rises.
+            detached={Platform.OS === 'web'}
             enablePanDownToClose
             onClose={onClose}
             backgroundComponent={null}

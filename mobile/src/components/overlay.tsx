@@ -28,6 +28,15 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
   );
 }
 
+/** The area round a panel. Keyboards and screen readers pass it by and use the close button. */
+export function Outside({ onPress }: { onPress: () => void }): ReactElement {
+  return Platform.OS === 'web' ? (
+    <View {...{ onClick: onPress }} style={StyleSheet.absoluteFill} />
+  ) : (
+    <Pressable aria-hidden onPress={onPress} style={StyleSheet.absoluteFill} />
+  );
+}
+
 /** A panel in the middle of the window. `tall` gives it a fixed height, for a list. */
 export function Dialog({
   tall,
@@ -41,7 +50,7 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.centre}>
           <View style={[styles.panel, tall && styles.tall, narrow && styles.narrow]}>{children}</View>
-          <Pressable aria-hidden tabIndex={-1} onPress={overlay.onClose} style={StyleSheet.absoluteFill} />
+          <Outside onPress={overlay.onClose} />
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -1,6 +1,7 @@
 import { alerts } from '@/alerts/strings';
 import { auth } from '@/auth/strings';
 import { common } from '@/components/strings';
+import { friends } from '@/friends/strings';
 import { navigation } from '@/navigation/strings';
 import { pings } from '@/pings/strings';
 import { offline } from '@/offline/strings';
@@ -11,6 +12,7 @@ export const strings = {
   alerts,
   auth,
   common,
+  friends,
   navigation,
   pings,
   offline,

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoSource } from '@/api/photo-source';
 import { AppText } from '@/components/app-text';
 import { Avatar, type Face } from '@/components/avatar';
-import { Overlay } from '@/components/overlay';
+import { Outside, Overlay } from '@/components/overlay';
 import { RoundButton } from '@/components/round-button';
 import { Tappable } from '@/components/tappable';
 import { COLOURS, corner, size as sizes, space } from '@/theme/tokens';
@@ -56,7 +56,7 @@ function PhotoViewer({
           </AppText>
           <RoundButton icon="x" label={t('common.close')} onPress={onClose} />
         </View>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.stage}>
+        <View style={styles.stage}>
           {state === 'loading' && (
             <ActivityIndicator aria-label={t('common.loading')} color={COLOURS.dark.text} />
           )}
@@ -75,7 +75,8 @@ function PhotoViewer({
               style={StyleSheet.absoluteFill}
             />
           )}
-        </Pressable>
+          <Outside onPress={onClose} />
+        </View>
       </View>
     </Overlay>
   );

@@ -30,7 +30,7 @@ export async function encodePhoto(upload: Buffer): Promise<{ full: Buffer; thumb
     throw new Refusal(413, { code: 'too_many_pixels', message, field: 'base64' });
   }
 
-  const full = await sharp(upload, { autoOrient: true, failOn: 'error' })
+  const full = await sharp(upload, { autoOrient: true, failOn: 'truncated' })
     .resize(LIMITS.photoSide, LIMITS.photoSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 84 })

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { FriendsScreen as default } from '@/friends/friends-screen';

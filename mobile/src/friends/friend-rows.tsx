@@ -1,0 +1,115 @@
+import type { Person } from '@timeline/core/people/schemas';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { ListRow } from '@/components/list-row';
+import { RoundButton } from '@/components/round-button';
+import { Sheet } from '@/components/sheet';
+import { toast } from '@/components/toast';
+import { ViewableAvatar } from '@/photos/photo-viewer';
+import { space } from '@/theme/tokens';
+import { askAndBlock } from './shields';
+import { acceptRequest, partFrom, useFriendChange, withdrawRequest } from './use-friend-change';
+
+type Named = Person & { handle: string };
+
+function PersonRow({
+  person,
+  ...row
+}: {
+  person: Named;
+  onPress: () => void;
+  trailing?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      <ViewableAvatar person={person} />
+      <View style={styles.rest}>
+        <ListRow title={person.displayName} subtitle={`@${person.handle}`} {...row} />
+      </View>
+    </View>
+  );
+}
+
+export function FriendRow({ friend }: { friend: Named }): ReactElement {
+  return <PersonRow person={friend} onPress={() => router.push(`/friends/${friend.id}`)} />;
+}
+
+export function IncomingRow({ asker }: { asker: Named }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const name = asker.displayName;
+  const accept = useFriendChange(acceptRequest, {
+    onSuccess: () => toast.done(t('friends.nowFriends', { name })),
+  });
+  const decline = useFriendChange(partFrom);
+  const accepting = {
+    label: t('friends.accept'),
+    busy: accept.isPending,
+    onPress: () => accept.mutate(asker.id),
+  };
+  return (
+    <>
+      <PersonRow
+        person={asker}
+        onPress={() => setOpen(true)}
+        trailing={
+          <>
+            <Button small aria-label={t('friends.acceptName', { name })} {...accepting} />
+            <RoundButton
+              icon="x"
+              label={t('friends.declineName', { name })}
+              disabled={decline.isPending}
+              onPress={() => decline.mutate(asker.id)}
+            />
+          </>
+        }
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title={name} subtitle={`@${asker.handle}`}>
+        <AppText tone="secondary">{t('friends.askerSees')}</AppText>
+        <Button {...accepting} />
+        <Button
+          kind="outlined"
+          label={t('friends.decline')}
+          busy={decline.isPending}
+          onPress={() => decline.mutate(asker.id)}
+        />
+        <Button
+          kind="text"
+          destructive
+          label={t('friends.block.action')}
+          onPress={() => void askAndBlock(asker)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+export function OutgoingRow({ handle }: { handle: string }): ReactElement {
+  const { t } = useTranslation();
+  const withdraw = useFriendChange(withdrawRequest);
+  return (
+    <ListRow
+      icon="clock"
+      title={`@${handle}`}
+      trailing={
+        <Button
+          small
+          kind="text"
+          label={t('common.cancel')}
+          aria-label={t('friends.withdrawName', { handle })}
+          busy={withdraw.isPending}
+          onPress={() => withdraw.mutate(handle)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
+  rest: { flex: 1, marginLeft: -space.xs },
+});
