@@ -1,5 +1,7 @@
 import type { Place } from '../places/schemas';
 import type { Exclusions, PlanInput } from '../plans/schemas';
+import type { ShortlistInput, TipInput } from '../tips/schemas';
+import { venueKey } from '../tips/venue-key';
 
 export interface SavePlan {
   kind: 'savePlan';
@@ -26,14 +28,26 @@ export interface Shield {
   on: boolean;
 }
 
+export type TipChange = { tipId: string; place: Place } & (
+  { kind: 'saveTip'; input: TipInput } | { kind: 'deleteTip'; venueName: string }
+);
+
+export interface ShortlistChange {
+  kind: 'shortlist';
+  input: ShortlistInput;
+}
+
 /** Anything that can wait for a connection. These are stored on devices: add to them, but do not reshape them. */
-export type Change = PlanChange | Shield;
+export type Change = PlanChange | Shield | TipChange | ShortlistChange;
 
 export const isPlanChange = (change: Change): change is PlanChange =>
   change.kind === 'savePlan' || change.kind === 'deletePlan';
 
 export const isShield = (change: Change): change is Shield =>
   change.kind === 'hide' || change.kind === 'block';
+
+export const isTipChange = (change: Change): change is TipChange =>
+  change.kind === 'saveTip' || change.kind === 'deleteTip';
 
 /** What a change is about. A later change with the same subject has the last word. */
 export function subjectOf(change: Change): string {
@@ -44,5 +58,10 @@ export function subjectOf(change: Change): string {
     case 'hide':
     case 'block':
       return `${change.kind} ${change.personId}`;
+    case 'saveTip':
+    case 'deleteTip':
+      return `tip ${change.tipId}`;
+    case 'shortlist':
+      return `shortlist ${change.input.placeId} ${venueKey(change.input.venueName)}`;
   }
 }

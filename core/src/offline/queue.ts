@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { conflict, type RefusalBody } from '../refusal';
-import { type Change, isPlanChange, isShield, subjectOf } from './changes';
+import { type Change, isPlanChange, isShield, isTipChange, subjectOf } from './changes';
 
 export const QUEUE_FORMAT = 1;
 
@@ -29,7 +29,13 @@ export function withChangeQueued(queue: Queue, change: Change, id: string, now: 
   const isStep = (edit: QueuedEdit): boolean =>
     isWaitingPlan(edit) &&
     (edit !== lastPlan || edit.change.kind !== 'savePlan' || edit.change.input.kind === 'chapter');
-  const kept = queue.filter((edit) => subjectOf(edit.change) !== subject || isStep(edit));
+  // A later tip may use the name that this one gave up, so only the last waiting tip can be dropped.
+  const earlierTips = new Set(
+    queue.filter((edit) => edit.state === 'waiting' && isTipChange(edit.change)).slice(0, -1),
+  );
+  const kept = queue.filter(
+    (edit) => subjectOf(edit.change) !== subject || isStep(edit) || earlierTips.has(edit),
+  );
   if (isPlanChange(change) && kept.filter(isWaitingPlan).length >= LIMITS.planBatch) {
     const message = `${LIMITS.planBatch} plan changes are waiting. Go online to send them before making more.`;
     throw conflict('queue_full', message);

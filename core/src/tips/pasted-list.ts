@@ -26,7 +26,7 @@ const RULE = /^[-–—_=*•·\s]*$/;
 const LINK = /^https?:\/\/\S+$/;
 
 const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
-const joinNotes = (first: string, second: string): string =>
+export const joinNotes = (first: string, second: string): string =>
   first.includes(second) ? first : `${first}\n${second}`.trim();
 
 function nameAndNote(text: string): [name: string, note: string] {

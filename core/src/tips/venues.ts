@@ -67,15 +67,3 @@ export function groupVenues(tips: Iterable<KeyedTip>, viewerId: string): Venue[]
   const venues = [...groups].map(([key, group]) => venueOf(key, group, viewerId));
   return inNameOrder(venues, (venue) => venue.name).sort((a, b) => b.friendCount - a.friendCount);
 }
-
-/** The venues with the viewer's tips replaced by `ownTips`, for edits that the server has not had yet. */
-export function withOwnTips(
-  venues: readonly Venue[],
-  ownTips: readonly KeyedTip[],
-  viewerId: string,
-): Venue[] {
-  const friendsTips = venues.flatMap(({ venueKey, tips }) =>
-    tips.filter((tip) => tip.ownerId !== viewerId).map((tip) => ({ ...tip, venueKey })),
-  );
-  return groupVenues([...friendsTips, ...ownTips], viewerId);
-}

@@ -26,4 +26,8 @@ export const queryKeys = {
   timelineYear: (groupId = 'friends', year: number) => ['timeline', groupId, year],
 
   tips: ['tips'],
+  cityTips: (placeId: string) => ['tips', 'city', placeId],
+  friendTips: (userId: string) => ['tips', 'friend', userId],
+  ownTips: ['tips', 'own'],
+  tippedCities: ['tips', 'cities'],
 } as const;

@@ -7,6 +7,7 @@ import { pings } from '@/pings/strings';
 import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
 import { places } from '@/places/strings';
+import { tips } from '@/tips/strings';
 
 export const strings = {
   alerts,
@@ -18,4 +19,5 @@ export const strings = {
   offline,
   photos,
   places,
+  tips,
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AlertListener } from '@/alerts/alert-listener';
 import { OfflineServices } from '@/offline/offline-services';
+import { TipsAhead } from '@/tips/tips-ahead';
 
 /** Whatever runs for as long as one account is signed in. It is mounted afresh for each account. */
 export function AccountServices({ children }: { children: ReactNode }): ReactNode {
@@ -8,6 +9,7 @@ export function AccountServices({ children }: { children: ReactNode }): ReactNod
     <OfflineServices>
       {children}
       <AlertListener />
+      <TipsAhead />
     </OfflineServices>
   );
 }

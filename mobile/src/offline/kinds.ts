@@ -51,6 +51,22 @@ const KINDS: { [K in Change['kind']]: Kind<Change & { kind: K }> } = {
     refreshes: SHIELD_QUERIES,
     title: ({ name, on }) => i18n.t(on ? 'offline.change.block' : 'offline.change.unblock', { name }),
   },
+  saveTip: {
+    send: ({ tipId: id, input }) => answer(api.PUT('/tips/{id}', { params: { path: { id } }, body: input })),
+    refreshes: [queryKeys.tips],
+    title: ({ input, place }) => i18n.t('tips.change.save', { name: input.venueName, city: place.name }),
+  },
+  deleteTip: {
+    send: ({ tipId: id }) => unlessGone(answer(api.DELETE('/tips/{id}', { params: { path: { id } } }))),
+    refreshes: [queryKeys.tips],
+    title: ({ venueName: name }) => i18n.t('tips.change.delete', { name }),
+  },
+  shortlist: {
+    send: ({ input }) => answer(api.PUT('/shortlist', { body: input })),
+    refreshes: [queryKeys.tips],
+    title: ({ input }) =>
+      i18n.t(input.shortlisted ? 'tips.venue.shortlist' : 'tips.change.untick', { name: input.venueName }),
+  },
 };
 
 export const kindOf = (change: Change): Kind<Change> => KINDS[change.kind] as Kind<Change>;

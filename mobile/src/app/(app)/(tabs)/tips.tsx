@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { TipsScreen as default } from '@/tips/tips-screen';

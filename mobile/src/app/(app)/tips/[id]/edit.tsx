@@ -1,0 +1,1 @@
+export { EditTipScreen as default } from '@/tips/tip-screens';

@@ -1,0 +1,1 @@
+export { NewTipScreen as default } from '@/tips/tip-screens';
