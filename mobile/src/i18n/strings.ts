@@ -8,6 +8,7 @@ import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
 import { places } from '@/places/strings';
 import { tips } from '@/tips/strings';
+import { timeline } from '@/timeline/strings';
 
 export const strings = {
   alerts,
@@ -20,4 +21,5 @@ export const strings = {
   photos,
   places,
   tips,
+  timeline,
 };

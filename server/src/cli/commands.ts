@@ -20,6 +20,10 @@ export const COMMANDS: Record<string, Command> = {
     summary: 'Add or correct festivals from a JSON file',
     load: async () => (await import('../festivals/import')).importFestivals,
   },
+  demo: {
+    summary: 'Serve a made-up circle of friends, from a DATA_DIR that holds no real accounts',
+    load: async () => (await import('./demo')).demo,
+  },
   backup: {
     args: ['file'],
     summary: 'Write the whole database to a new file',

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { TimelineScreen as default } from '@/timeline/timeline-screen';

@@ -1,0 +1,1 @@
+export { CrossingsScreen as default } from '@/timeline/crossings-screen';

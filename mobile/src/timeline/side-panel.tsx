@@ -1,0 +1,25 @@
+import type { GetTogether } from '@timeline/core/timeline/get-togethers';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsDesktop } from '@/theme/breakpoints';
+import { CrossingList } from './crossing-list';
+import { LeadCard } from './lead-card';
+
+interface Props {
+  coming: readonly GetTogether[];
+  planId: string | undefined;
+  onOpen: (planId: string) => void;
+  onClose: () => void;
+}
+
+/** Beside the grid on a desktop: the open plan, or else the coming crossings. Narrower, the plan opens as a sheet. */
+export function SidePanel({ coming, onOpen }: Props): ReactElement | null {
+  if (!useIsDesktop()) return null;
+  return (
+    <View role="complementary" style={styles.panel}>
+      <CrossingList coming={coming} onOpen={onOpen} header={coming[0] && <LeadCard next={coming[0]} />} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { width: '30%', minWidth: 350, maxWidth: 420 } });
