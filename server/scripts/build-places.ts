@@ -6,6 +6,7 @@ import { airportNames } from './places/airports';
 import { areaRows } from './places/areas';
 import { nameRows, namesOf } from './places/names';
 import { installSources, readSourcePlaces } from './places/sources';
+import { unlistedNames } from './places/unlisted';
 
 function writeTable(name: string, rows: (string | number)[][]): void {
   const text = rows.map((row) => `${row.join('\t')}\n`).join('');
@@ -31,4 +32,5 @@ writeTable(
   ]),
 );
 writeTable('areas', areaRows(places));
-writeTable('names', nameRows([...places.flatMap(namesOf), ...airportNames(places)]));
+const names = places.flatMap(namesOf);
+writeTable('names', nameRows([...names, ...unlistedNames(places, names), ...airportNames(places)]));

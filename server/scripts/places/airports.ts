@@ -28,31 +28,29 @@ const phrasesOf = (text: string): string[] =>
     [4, 3, 2, 1].map((length) => words.slice(start, start + length).join('')),
   );
 
-/** The largest place nearby that the airport names, else the largest close to it. */
+/** The city that the airport is named for, else its town, else the largest place close to it. */
 function servedCity(airport: Airport, places: SourcePlace[]): SourcePlace | undefined {
   const position = { lat: Number(airport.latitude_deg), lng: Number(airport.longitude_deg) };
   const nearby = places.filter(
     (place) => Math.abs(place.lat - position.lat) < 1 && kmBetween(place, position) < FURTHEST_CITY_KM,
   );
-  const namedIn = (text: string): SourcePlace | undefined => {
-    const phrases = new Set(phrasesOf(text));
-    return nearby.find(({ name, alternates }) =>
-      [name, ...alternates].map(keyOf).some((key) => key.length > 3 && phrases.has(key)),
-    );
+  const namedIn = (text: string): { place: SourcePlace; at: number }[] => {
+    const phrases = phrasesOf(text);
+    return nearby.flatMap((place) => {
+      const keys = new Set([place.name, ...place.alternates].map(keyOf));
+      const at = phrases.findIndex((phrase) => phrase.length > 3 && keys.has(phrase));
+      return at < 0 ? [] : [{ place, at }];
+    });
   };
-  // "Baltimore/Washington" and "Manchester-Boston" belong to the city named first, when it is also their town.
-  const town = namedIn(airport.municipality);
-  if (
-    town &&
-    town.population > 100_000 &&
-    keyOf(airport.name).startsWith(keyOf(town.name)) &&
-    /[-/]/.test(airport.name)
-  )
-    return town;
-  return (
-    namedIn(`${airport.name} ${airport.municipality}`) ??
-    nearby.find((place) => kmBetween(place, position) < FURTHEST_UNNAMED_CITY_KM)
-  );
+  // "Basel-Mulhouse-Freiburg" belongs to the city named first.
+  const [firstCity] = namedIn(airport.name)
+    .filter(({ place }) => place.population > 100_000)
+    .sort((a, b) => a.at - b.at);
+  const [town] = firstCity ? [firstCity] : namedIn(`${airport.name} ${airport.municipality}`);
+  // Narita is a city too, but its airport is Tokyo's.
+  const [metropolis] = namedIn(`${airport.name} ${airport.municipality} ${airport.keywords}`);
+  if (metropolis && metropolis.place.population > 20 * (town?.place.population ?? 0)) return metropolis.place;
+  return town?.place ?? nearby.find((place) => kmBetween(place, position) < FURTHEST_UNNAMED_CITY_KM);
 }
 
 /** The codes of airports with scheduled flights, and the names of the major ones, filed under their cities. */

@@ -5,6 +5,7 @@ export interface Name {
   key: string;
   row: number;
   kind: NameKind;
+  label?: string;
 }
 
 const AFTER_HEAD =
@@ -39,11 +40,11 @@ export function namesOf(place: SourcePlace, row: number): Name[] {
   ];
 }
 
-/** Rows of key, place row and kind, in byte order, keeping the closest kind of each key and place. */
+/** Rows of key, place row, kind and any label, in byte order, keeping the closest kind of each key and place. */
 export function nameRows(names: Name[]): (string | number)[][] {
   return names
     .map((name) => ({ ...name, bytes: Buffer.from(name.key) }))
     .sort((a, b) => Buffer.compare(a.bytes, b.bytes) || a.row - b.row || a.kind - b.kind)
     .filter(({ key, row }, index, sorted) => key !== sorted[index - 1]?.key || row !== sorted[index - 1]?.row)
-    .map(({ key, row, kind }) => [key, row, kind]);
+    .map(({ key, row, kind, label }) => (label ? [key, row, kind, label] : [key, row, kind]));
 }

@@ -14,7 +14,7 @@ export interface Area {
 export interface Areas {
   /** A place's country, region and county, as far as they are known. */
   around(place: Settlement): (Area | undefined)[];
-  /** The countries and regions that go by this name or abbreviation. */
+  /** The areas that go by this name or abbreviation. */
   named(key: string): Area[];
 }
 
@@ -35,7 +35,13 @@ const OTHER_NAMES: Record<string, string[]> = {
   'MX.09': ['CDMX', 'DF'],
 };
 
+const keysIn = (code: string, cell: string): string[] => [
+  ...cell.split(' '),
+  ...(OTHER_NAMES[code] ?? []).map(keyOf),
+];
+
 export const isCountry = (area: Area): boolean => area.code.length === 2;
+export const isCounty = (area: Area): boolean => area.code.split('.').length === 3;
 
 export function readAreas(): Areas {
   const table = new TextTable('areas');
@@ -46,7 +52,7 @@ export function readAreas(): Areas {
     return {
       code,
       name,
-      keys: [...keys.split(' '), ...(OTHER_NAMES[code] ?? []).map(keyOf)],
+      keys: keysIn(code, keys),
       mainRows: mainRows ? mainRows.split(' ').map(Number) : [],
     };
   }
@@ -59,20 +65,18 @@ export function readAreas(): Areas {
     return areas.get(code);
   }
 
-  let byKey: Map<string, Area[]> | undefined;
-  function indexByKey(): Map<string, Area[]> {
-    const index = new Map<string, Area[]>();
+  let byKey: Map<string, string[]> | undefined;
+  function indexByKey(): Map<string, string[]> {
+    const index = new Map<string, string[]>();
     for (let row = 0; row < table.rowCount; row++) {
-      const [code = ''] = table.cells(row);
-      const area = code.split('.').length <= 2 && withCode(code);
-      if (!area) continue;
-      for (const key of area.keys) index.set(key, [...(index.get(key) ?? []), area]);
+      const [code = '', , keys = ''] = table.cells(row);
+      for (const key of keysIn(code, keys)) index.set(key, [...(index.get(key) ?? []), code]);
     }
     return index;
   }
 
   return {
     around: ({ admin }) => [1, 2, 3].map((depth) => withCode(admin.slice(0, depth).join('.'))),
-    named: (key) => (byKey ??= indexByKey()).get(key) ?? [],
+    named: (key) => (byKey ??= indexByKey()).get(key)?.flatMap((code) => withCode(code) ?? []) ?? [],
   };
 }

@@ -2,7 +2,6 @@ import { kmBetween } from './distance';
 import type { Settlement, Settlements } from './settlements';
 
 const SMALLEST_CITY_WITH_DISTRICTS = 40_000;
-const LEAST_SIZE_RATIO = 2;
 const SECTION = 'X';
 const SEAT = /^(?:C|A|A2)$/;
 /** How far past its reach a city's own sections may lie. */
@@ -43,15 +42,17 @@ const regionOf = ({ admin }: Settlement): string => `${admin[0]}.${admin[1]}`;
 /** Distance alone would merge Bonn into Köln, so the data must also say that the place is part of something. */
 function isDistrictOf(place: Settlement, city: Settlement): boolean {
   const reaches = kmBetween(place, city) / reachKm(city);
-  if (place.population * LEAST_SIZE_RATIO >= city.population || reaches > OUTSKIRTS) return false;
+  if (place.population >= city.population || reaches > OUTSKIRTS) return false;
   const agreeAt = (level: number): boolean | undefined =>
     place.admin[level] && city.admin[level] ? place.admin[level] === city.admin[level] : undefined;
   // "Lyon 03", "Praha 5"
   const numbered = place.name.startsWith(city.name) && /^ \d/.test(place.name.slice(city.name.length));
   if (numbered) return true;
   const level = MUNICIPALITY_LEVELS[place.admin[0] ?? ''];
-  if (place.feature !== SECTION)
-    return level !== undefined && reaches <= 1 && !SEAT.test(place.feature) && agreeAt(level) === true;
+  if (place.feature !== SECTION) {
+    const isSuburb = reaches <= 1 && !SEAT.test(place.feature) && place.population < city.population / 2;
+    return isSuburb && level !== undefined && agreeAt(level) === true;
+  }
   return (level ? agreeAt(level) : undefined) ?? agreeAt(2) ?? reaches <= 1;
 }
 

@@ -12,7 +12,7 @@ export const CALL_WORDS =
 export const ROOM_WORDS =
   wordSet(`room rm boardroom meetingroom conf mtg vc pod booth raum konferenzraum besprechungsraum
   meetingraum seminarraum sitzungszimmer besprechungszimmer zimmer saal sala salle salon zaal vergaderzaal vergaderruimte
-  mötesrum møterom mødelokale konferensrum rum neuvotteluhuone переговорная переговорка зал seats pax floor etage`);
+  mötesrum møterom mødelokale konferensrum rum neuvotteluhuone переговорная переговорка зал seats pax`);
 
 /** The street's name follows these: Rue de Rome. */
 export const STREET_OPENERS =
@@ -43,7 +43,9 @@ export const TOWARDS_WORDS = wordSet('to nach in near vers naar till');
 /** Words that sit beside a city's name and leave it a city. */
 export const FILLER_WORDS =
   wordSet(`office offices hq büro oficina bureau campus downtown central centre center city old town
-  greater area near in to trip visit hbf hauptbahnhof station centraal centrale cedex chome shi ku gu si kota kec kecamatan
+  university universität stadium festival convention conference messe expo resort marathon hostel airbnb
+  hilton marriott hyatt sheraton westin ibis novotel mercure radisson scandic intercontinental
+  international greater area near in to trip visit hbf hauptbahnhof station centraal centrale cedex chome shi ku gu si kota kec kecamatan
   kabupaten regency district amphoe mueang muang chang wat tambon г город d ch a co county`);
 
 export const CITY_SUFFIXES = wordSet('市 都 町 村');

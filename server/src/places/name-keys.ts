@@ -9,10 +9,12 @@ export const NameKind = {
   alternate: 2,
   /** The end of the own name: "Vegas". */
   tail: 3,
+  /** A district or village next to the place, with no row of its own. */
+  unlisted: 4,
   /** An airport's name without its city: "Heathrow". */
-  airport: 4,
-  majorAirportCode: 5,
-  airportCode: 6,
+  airport: 5,
+  majorAirportCode: 6,
+  airportCode: 7,
 } as const;
 export type NameKind = (typeof NameKind)[keyof typeof NameKind];
 

@@ -26,12 +26,15 @@ const KIND_PENALTIES: Record<NameKind, number> = {
   [NameKind.head]: 0.3,
   [NameKind.alternate]: 0.8,
   [NameKind.tail]: 1.6,
+  [NameKind.unlisted]: 1.8,
   [NameKind.airport]: 2.2,
   [NameKind.majorAirportCode]: 1,
   [NameKind.airportCode]: 1.5,
 };
 // Nearly any three letters start some city's name in some language.
 const UNFINISHED_ALTERNATE_PENALTY = 0.9;
+// A street corner of a great city is no better known than a small town.
+const BEST_UNLISTED_SCORE = 3.7;
 const LEAST_WEIGHT_FOR_TYPOS = 4;
 const LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES = 5.6;
 
@@ -41,17 +44,30 @@ export const raisedBy = (points: number, hits: Hit[]): Hit[] =>
 export const bestFirst = <Scored extends { score: number }>(items: Scored[]): Scored[] =>
   items.sort((a, b) => b.score - a.score);
 
+/** The score that about `count` of these reach. A short prefix has too many to sort, so they are counted by tenths. */
+function leastOfBest(scores: Float32Array, count: number): number {
+  const tenths = new Uint32Array(100);
+  for (const score of scores) tenths[Math.floor(score * 10)]!++;
+  let tenth = tenths.length;
+  for (let seen = 0; tenth > 1 && seen < count;) seen += tenths[--tenth]!;
+  return tenth / 10;
+}
+
 export function readNames({ weights, corrections }: Settlements): Names {
   const table = new TextTable('names');
   const rows = table.wholeNumbers(1);
   const kinds = Uint8Array.from(table.wholeNumbers(2));
 
-  const hit = (row: number, kind: NameKind): Hit => ({
-    row,
-    kind,
-    score: weights[row]! - KIND_PENALTIES[kind],
-  });
-  const hitAt = (line: number): Hit => hit(rows[line]!, kinds[line] as NameKind);
+  const scoreOf = (row: number, kind: NameKind): number =>
+    Math.min(
+      weights[row]! - KIND_PENALTIES[kind],
+      kind === NameKind.unlisted ? BEST_UNLISTED_SCORE : Infinity,
+    );
+  const hit = (row: number, kind: NameKind): Hit => ({ row, kind, score: scoreOf(row, kind) });
+  function hitAt(line: number): Hit {
+    const found = hit(rows[line]!, kinds[line] as NameKind);
+    return found.kind === NameKind.unlisted ? { ...found, covers: table.cells(line)[3] } : found;
+  }
 
   const curated = new Map<string, Hit[]>();
   const file = (name: string, found: Hit): void =>
@@ -68,10 +84,11 @@ export function readNames({ weights, corrections }: Settlements): Names {
   const unfinishedScores = new Float32Array(table.rowCount);
   const forgivingKeys = [...curatedKeys];
   for (let line = 0; line < table.rowCount; line++) {
-    const { row, kind, score } = hitAt(line);
+    const row = rows[line]!;
+    const kind = kinds[line] as NameKind;
     if (kind > NameKind.airport) continue;
     const isOwn = kind <= NameKind.head;
-    unfinishedScores[line] = score - (isOwn ? 0 : UNFINISHED_ALTERNATE_PENALTY);
+    unfinishedScores[line] = scoreOf(row, kind) - (isOwn ? 0 : UNFINISHED_ALTERNATE_PENALTY);
     if (kind > NameKind.alternate) continue;
     if (weights[row]! >= (isOwn ? LEAST_WEIGHT_FOR_TYPOS : LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES)) {
       forgivingKeys.push(table.cells(line)[0]!);
@@ -88,8 +105,7 @@ export function readNames({ weights, corrections }: Settlements): Names {
 
     startingWith(prefix, count) {
       const { from, to } = table.rowsStartingWith(prefix);
-      const scores = unfinishedScores.slice(from, to).sort();
-      const least = Math.max(scores.at(-count) ?? 0, Number.MIN_VALUE);
+      const least = leastOfBest(unfinishedScores.subarray(from, to), count);
       const hits = curatedKeys
         .filter((key) => key.startsWith(prefix))
         .flatMap((key) => curated.get(key) ?? [])

@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import { isCountry, isCounty } from './areas';
 import type { Atlas } from './atlas';
 import { kmBetween } from './distance';
 import { keyOf, keysOfWords, NameKind, withDigraphs, withoutCitySuffix, wordsOf } from './name-keys';
@@ -11,7 +12,7 @@ const UNFINISHED_COUNT = 30;
 const NAMESAKE_COUNT = 120;
 const NEIGHBOUR_KM = 35;
 /** A name that scores this much is taken as typed, with no search for typos. */
-const CONVINCING_SCORE = 6.4;
+const CONVINCING_SCORE = 6;
 /** Guesses this far below the best are noise. */
 const WIDEST_GAP = 3.5;
 
@@ -21,29 +22,30 @@ const wholeNameBonus = (key: string): number => [0, 0, 0.5, 0.9, 1.9][anyAscii(k
 const wholeNames = ({ names }: Atlas, keys: string[]): Hit[] =>
   keys.flatMap((key) => raisedBy(wholeNameBonus(key), names.exactly(key)));
 
-const mistypedNames = ({ names }: Atlas, key: string): Hit[] =>
-  bestFirst(
-    names.nearSpellings(key).flatMap(({ key: near, cost }) =>
-      raisedBy(
-        1 - 2 * cost,
-        names.exactly(near).filter(({ kind }) => kind <= NameKind.alternate),
-      ),
-    ),
-  ).slice(0, UNFINISHED_COUNT);
+function mistypedNames({ names }: Atlas, typed: string): Hit[] {
+  const hits = names.nearSpellings(typed).flatMap(({ key, cost }) => {
+    const furthestKind = cost > 1 ? NameKind.head : NameKind.alternate;
+    const firstLetterSlip = key[0] === typed[0] ? 0 : 0.8;
+    return raisedBy(
+      1 - 2 * cost - firstLetterSlip,
+      names.exactly(key).filter(({ kind }) => kind <= furthestKind),
+    );
+  });
+  return bestFirst(hits).slice(0, UNFINISHED_COUNT);
+}
 
 /** "Tuscany" or "Portugal" offers its main cities. */
 function mainCities({ areas, settlements }: Atlas, key: string): Hit[] {
   if (anyAscii(key).length <= 3) return [];
-  return areas
-    .named(key)
-    .flatMap(({ name, mainRows }) =>
-      mainRows.map((row, rank) => ({
-        row,
-        kind: NameKind.tail,
-        score: settlements.weights[row]! - (rank ? 1 : 0),
-        covers: name,
-      })),
-    );
+  return areas.named(key).flatMap((area) => {
+    const points = isCountry(area) ? 1.5 : isCounty(area) ? 0 : 0.5;
+    return area.mainRows.map((row, rank) => ({
+      row,
+      kind: NameKind.tail,
+      score: settlements.weights[row]! + points - (rank > 0 ? 1 : 0),
+      covers: area.name,
+    }));
+  });
 }
 
 /** Reads all of the text as one name, whole or still being typed. */
@@ -52,8 +54,11 @@ function asOneName(atlas: Atlas, text: string): Hit[] {
   const keys = [
     ...new Set([...keysOfWords(wordsOf(text)), keyOf(withDigraphs(text)), withoutCitySuffix(key)]),
   ];
+  // "Eze" is the village before it is the airport EZE, and "san di" is more likely unfinished than Sandi.
+  const doubt = ({ kind }: Hit): number =>
+    (kind > NameKind.airport && text !== text.toUpperCase()) || /\S \w{1,2}$/.test(text) ? 1.2 : 0;
   return [
-    ...wholeNames(atlas, keys),
+    ...wholeNames(atlas, keys).map((hit) => ({ ...hit, score: hit.score - doubt(hit) })),
     ...keys.flatMap((start) => atlas.names.startingWith(start, UNFINISHED_COUNT)),
     ...mainCities(atlas, key),
   ];
@@ -83,19 +88,24 @@ function locator(atlas: Atlas, words: string[]): (place: Settlement) => boolean 
 }
 
 /** Reads the words as a name followed by where it is: "Paris, Texas" or "london canada". */
-function asLocatedName(atlas: Atlas, words: string[], lookUp: (name: string[]) => Hit[]): Hit[] {
+function asLocatedName(
+  atlas: Atlas,
+  words: string[],
+  lookUp: (name: string[], qualifier: string[]) => Hit[],
+): Hit[] {
   const hits: Hit[] = [];
   for (
     let split = Math.max(1, words.length - LONGEST_QUALIFIER_WORDS);
     split < Math.min(words.length, LONGEST_NAME_WORDS);
     split++
   ) {
-    const namesakes = bestFirst(lookUp(words.slice(0, split))).slice(0, NAMESAKE_COUNT);
+    const [name, qualifier] = [words.slice(0, split), words.slice(split)];
+    if (/^[a-z]$/.test(name.join(''))) continue;
+    const namesakes = bestFirst(lookUp(name, qualifier)).slice(0, NAMESAKE_COUNT);
     if (namesakes.length === 0) continue;
-    const qualifier = words.slice(split);
     const liesThere = locator(atlas, qualifier);
     const key = qualifier.join('');
-    const isWhole = atlas.areas.named(key).length > 0;
+    const isWhole = atlas.areas.named(key).some((area) => !isCounty(area));
     for (const hit of namesakes) {
       const place = atlas.settlements.at(hit.row);
       if (!liesThere(place)) continue;
@@ -123,18 +133,18 @@ export function searchHits(atlas: Atlas, query: string): Hit[] {
     const latin = anyAscii(words.join(' '));
     hits.push(
       ...(keyOf(latin) && keyOf(latin) !== keyOf(query) ? asOneName(atlas, latin) : []),
-      ...asLocatedName(atlas, words, (name) => mistypedNames(atlas, name.join(''))),
+      ...asLocatedName(atlas, words, (name, qualifier) =>
+        atlas.areas.named(qualifier.join('')).length > 0 ? mistypedNames(atlas, name.join('')) : [],
+      ),
     );
   }
   const best = topScore(hits);
   if (best < CONVINCING_SCORE) {
-    const isSomeonesName =
-      hits.some(({ kind }) => kind === NameKind.own) &&
-      atlas.names.exactly(words.join('')).some(({ kind }) => kind === NameKind.own);
+    const isSomeonesName = atlas.names.exactly(words.join('')).some(({ kind }) => kind === NameKind.own);
     const keys = new Set([words.join(''), keyOf(anyAscii(words.join('')))]);
     hits.push(
       ...raisedBy(
-        isSomeonesName ? -1.5 : 0,
+        isSomeonesName ? -0.8 : 0,
         [...keys].flatMap((key) => mistypedNames(atlas, key)),
       ),
     );

@@ -1,7 +1,8 @@
+/** A swap, a doubled letter or one vowel for another. Any other edit costs 1. */
 const COMMON_SLIP = 0.7;
 const VOWELS = 'aeiouy';
 
-/** One bit for each letter in the key. An edit flips at most two, which rules out most keys at a glance. */
+/** One bit for each letter in the key. An edit adds one and drops one at most, which rules out most keys at a glance. */
 function letterBits(key: string): number {
   let bits = 0;
   for (let at = 0; at < key.length; at++) bits |= 1 << (key.charCodeAt(at) % 32);
@@ -13,50 +14,54 @@ function hasAtMostBits(bits: number, count: number): boolean {
   return bits === 0;
 }
 
-/** The cost of turning a[i..] into b[j..], or Infinity past the budget. Swaps, doubled letters and vowels cost less. */
-function editCost(a: string, b: string, budget: number, i = 0, j = 0): number {
-  if (budget < 0) return Infinity;
+/** The cost of turning `a` from `i` on into `b` from `j` on, added to `spent`. Infinity once it passes the budget. */
+function editCost(a: string, b: string, budget: number, spent = 0, i = 0, j = 0): number {
+  const surplus = Math.abs(a.length - i - (b.length - j));
+  if (i > a.length || j > b.length || spent + surplus * COMMON_SLIP > budget) return Infinity;
   for (; i < a.length && a[i] === b[j]; i++) j++;
-  if (i === a.length && j === b.length) return 0;
-  if (budget < COMMON_SLIP) return Infinity;
-  const edit = (cost: number, fromA: number, fromB: number): number =>
-    i + fromA > a.length || j + fromB > b.length
-      ? Infinity
-      : cost + editCost(a, b, budget - cost, i + fromA, j + fromB);
+  if (i === a.length && j === b.length) return spent;
+  if (spent + COMMON_SLIP > budget) return Infinity;
+  const bothVowels = VOWELS.includes(a.charAt(i)) && VOWELS.includes(b.charAt(j));
+  const swapped = a.charAt(i) === b.charAt(j + 1) && a.charAt(i + 1) === b.charAt(j);
   return Math.min(
-    edit(VOWELS.includes(a.charAt(i)) && VOWELS.includes(b.charAt(j)) ? COMMON_SLIP : 1, 1, 1),
-    edit(a[i] === a[i - 1] ? COMMON_SLIP : 1, 1, 0),
-    edit(b[j] === b[j - 1] ? COMMON_SLIP : 1, 0, 1),
-    a[i] === b[j + 1] && a[i + 1] === b[j] ? edit(COMMON_SLIP, 2, 2) : Infinity,
+    editCost(a, b, budget, spent + (bothVowels ? COMMON_SLIP : 1), i + 1, j + 1),
+    editCost(a, b, budget, spent + (a.charAt(i) === a.charAt(i - 1) ? COMMON_SLIP : 1), i + 1, j),
+    editCost(a, b, budget, spent + (b.charAt(j) === b.charAt(j - 1) ? COMMON_SLIP : 1), i, j + 1),
+    swapped ? editCost(a, b, budget, spent + COMMON_SLIP, i + 2, j + 2) : Infinity,
   );
 }
 
-const editsAllowed = (length: number): number => (length < 4 ? 0 : length < 6 ? 1 : 2);
+const budgetFor = (length: number): number => (length < 4 ? 0 : length < 6 ? 1 : length < 10 ? 2 : 2.75);
 
 export type TypoFinder = (typed: string) => { key: string; cost: number }[];
 
 /** Returns the function that finds the keys that a mistyped one may stand for. */
 export function typoFinder(keys: Iterable<string>): TypoFinder {
-  const byLength: { keys: string[]; bits: number[] }[] = [];
+  const byLength: { keys: string[]; bits: number[]; initials: number[] }[] = [];
   for (const key of new Set(keys)) {
-    const shelf = (byLength[key.length] ??= { keys: [], bits: [] });
+    const shelf = (byLength[key.length] ??= { keys: [], bits: [], initials: [] });
     shelf.keys.push(key);
     shelf.bits.push(letterBits(key));
+    shelf.initials.push(key.charCodeAt(0));
   }
 
   return (typed) => {
-    const edits = editsAllowed(typed.length);
-    const typedBits = letterBits(typed);
     const found: ReturnType<TypoFinder> = [];
-    for (let length = typed.length - edits; edits > 0 && length <= typed.length + edits; length++) {
-      const { keys, bits } = byLength[length] ?? { keys: [], bits: [] };
+    const fullBudget = budgetFor(typed.length);
+    if (fullBudget === 0) return found;
+    const typedBits = letterBits(typed);
+    const initial = typed.charCodeAt(0);
+    for (const { keys, bits, initials } of byLength
+      .slice(typed.length - 2, typed.length + 3)
+      .filter(Boolean)) {
       for (let at = 0; at < bits.length; at++) {
+        // Several slips are forgiven only where the first letter is right.
+        const budget = initials[at] === initial ? fullBudget : 1;
+        const edits = Math.floor(budget);
         if (!hasAtMostBits(bits[at]! & ~typedBits, edits) || !hasAtMostBits(typedBits & ~bits[at]!, edits))
           continue;
-        const key = keys[at]!;
-        // Two slips are forgiven only where the first letter is right.
-        const cost = editCost(typed, key, key[0] === typed[0] ? edits : 1);
-        if (cost > 0 && cost < Infinity) found.push({ key, cost });
+        const cost = editCost(typed, keys[at]!, budget);
+        if (cost > 0 && cost < Infinity) found.push({ key: keys[at]!, cost });
       }
     }
     return found;
