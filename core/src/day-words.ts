@@ -10,6 +10,9 @@ const weekdayAndDate = (day: Day): string => `${WEEKDAY_NAMES[weekday(day)]!.sli
 const withMonth = (day: Day): string =>
   `${weekdayAndDate(day)} ${MONTH_NAMES[+day.slice(5, 7) - 1]!.slice(0, 3)}`;
 
+/** "March 2027". */
+export const monthInWords = (day: Day): string => `${MONTH_NAMES[+day.slice(5, 7) - 1]} ${yearOf(day)}`;
+
 /** "Fri 12 Mar", with the year unless it is that of `today`. */
 export const dayInWords = (day: Day, today?: Day): string =>
   today && yearOf(day) === yearOf(today) ? withMonth(day) : `${withMonth(day)} ${yearOf(day)}`;

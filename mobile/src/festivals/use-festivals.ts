@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import type { Festival, FestivalList, FestivalMark } from '@timeline/core/festivals/schemas';
 import { answer, api } from '@/api/client';
-import { errorMessage } from '@/api/errors';
 import { queryKeys } from '@/api/query-keys';
 import { toast } from '@/components/toast';
 import { currentDay } from '@/utils/use-today';
@@ -19,7 +18,10 @@ interface Marking {
 
 const withMarks = (festivals: Festival[], markings: Marking[]): Festival[] =>
   festivals.map((festival) =>
-    markings.reduce((marked, { id, mark }) => (id === festival.id ? { ...marked, mark } : marked), festival),
+    markings.reduce<Festival>(
+      (marked, { id, mark }) => (id === festival.id ? { ...marked, mark } : marked),
+      festival,
+    ),
   );
 
 /** Coming festivals by date. A mark shows at once, and goes again if the server does not take it. */
@@ -58,6 +60,6 @@ export function useMarkFestival(): (marking: Marking) => void {
       );
       void client.invalidateQueries({ queryKey: queryKeys.festivals });
     },
-    onError: (error) => toast.error(errorMessage(error)),
+    onError: toast.error,
   }).mutate;
 }

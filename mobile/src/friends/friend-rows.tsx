@@ -1,38 +1,18 @@
 import type { Person } from '@timeline/core/people/schemas';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
 import { RoundButton } from '@/components/round-button';
 import { Sheet } from '@/components/sheet';
 import { toast } from '@/components/toast';
-import { ViewableAvatar } from '@/photos/photo-viewer';
-import { space } from '@/theme/tokens';
+import { PersonRow } from './person-row';
 import { askAndBlock } from './shields';
 import { acceptRequest, partFrom, useFriendChange, withdrawRequest } from './use-friend-change';
 
 type Named = Person & { handle: string };
-
-function PersonRow({
-  person,
-  ...row
-}: {
-  person: Named;
-  onPress: () => void;
-  trailing?: ReactNode;
-}): ReactElement {
-  return (
-    <View style={styles.row}>
-      <ViewableAvatar person={person} />
-      <View style={styles.rest}>
-        <ListRow title={person.displayName} subtitle={`@${person.handle}`} {...row} />
-      </View>
-    </View>
-  );
-}
 
 export function FriendRow({ friend }: { friend: Named }): ReactElement {
   return <PersonRow person={friend} onPress={() => router.push(`/friends/${friend.id}`)} />;
@@ -108,8 +88,3 @@ export function OutgoingRow({ handle }: { handle: string }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
-  rest: { flex: 1, marginLeft: -space.xs },
-});

@@ -1,25 +1,33 @@
 import { alerts } from '@/alerts/strings';
+import { around } from '@/around/strings';
 import { auth } from '@/auth/strings';
 import { common } from '@/components/strings';
+import { festivals } from '@/festivals/strings';
 import { friends } from '@/friends/strings';
+import { groupTrips } from '@/group-trips/strings';
+import { groups } from '@/groups/strings';
 import { navigation } from '@/navigation/strings';
-import { pings } from '@/pings/strings';
 import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
+import { pings } from '@/pings/strings';
 import { places } from '@/places/strings';
-import { tips } from '@/tips/strings';
 import { timeline } from '@/timeline/strings';
+import { tips } from '@/tips/strings';
 
 export const strings = {
   alerts,
+  around,
   auth,
   common,
+  festivals,
   friends,
+  groupTrips,
+  groups,
   navigation,
-  pings,
   offline,
   photos,
+  pings,
   places,
-  tips,
   timeline,
+  tips,
 };

@@ -10,7 +10,15 @@ import { readFiles, toText, writeFile } from './cache-files';
 import { cachePrefix, oneAtATime, removeUnder } from './storage';
 
 /** The key prefixes whose answers are kept on the device. They must be plain JSON. */
-const KEPT = [queryKeys.timelines, queryKeys.plans, queryKeys.friends, queryKeys.tips];
+const KEPT = [
+  queryKeys.timelines,
+  queryKeys.plans,
+  queryKeys.friends,
+  queryKeys.tips,
+  queryKeys.groups,
+  queryKeys.proposals,
+  queryKeys.festivals,
+];
 
 /** Never dropped to make room. */
 const ESSENTIAL = [queryKeys.timeline(), queryKeys.plans, queryKeys.friends].map(hashKey);

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { AroundScreen as default } from '@/around/around-screen';

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/navigation/dead-ends';
+export { GroupsScreen as default } from '@/groups/groups-screen';

@@ -1,0 +1,1 @@
+export { NewProposalScreen as default } from '@/group-trips/new-proposal-screen';

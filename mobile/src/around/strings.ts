@@ -1,0 +1,17 @@
+export const around = {
+  title: 'Around',
+  weekend: 'This weekend',
+  weekendIn: 'This weekend in {{city}}',
+  nobody: 'No friends are in {{city}} this weekend, going by the plans you can see.',
+  noCity: 'You have no home or trip for today. Add one on your timeline to see who is nearby.',
+  noFriends: 'Add friends to see who is in town at the weekend and whose birthday is coming.',
+  noFriendsTitle: 'Nobody around yet',
+  addFriends: 'Add friends',
+  state: { home: 'Lives here', away: 'Visiting' },
+  days: { both: 'both days', saturday: 'Saturday only', sunday: 'Sunday only' },
+  birthdays: 'Birthdays',
+  noBirthdays: 'No birthdays in the next {{days}} days.',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  inDays: '{{day}} · in {{days}} days',
+} as const;

@@ -1,0 +1,23 @@
+export const festivals = {
+  title: 'Festivals',
+  filter: 'Which festivals to show',
+  views: { all: 'All', going: 'Might go', hidden: 'Hidden' },
+  none: {
+    all: { title: 'No festivals to show', message: 'Bring one back from Hidden.' },
+    going: { title: 'None picked yet', message: 'Tap “Might go” on a festival to let your friends know.' },
+    hidden: { title: 'Nothing is hidden', message: 'Festivals that you hide wait here.' },
+  },
+  explanation: 'Friends see what you might go to. It puts nothing on your timeline.',
+  usualDates: 'usual dates',
+  checkDates: 'Usual dates follow each festival’s calendar rule. Check with the organisers before you book.',
+  mightGo: 'Might go',
+  mightGoTo: 'Might go to {{name}}',
+  hide: 'Hide {{name}}',
+  hidden: '{{name}} is under Hidden. Tap to undo.',
+  show: 'Show again',
+  showName: 'Show {{name}} again',
+  plan: 'Add a plan',
+  planName: 'Add a plan for {{name}}',
+  friends_one: '{{count}} friend might go',
+  friends_other: '{{count}} friends might go',
+} as const;
