@@ -4,6 +4,7 @@ import { type KeyedHash, openKeyedHash } from './auth/keyed-hash';
 import { createMailer, type Mailer } from './auth/mailer';
 import type { Database, Store } from './db/store';
 import { type Gazetteer, openGazetteer } from './places/gazetteer';
+import { openReceiptCheckers, type ReceiptCheckers } from './purchases/checkers';
 import type { Settings } from './settings';
 
 /** What routes need from outside the code. Tests swap the mailer, the notifier and the clock. */
@@ -14,6 +15,7 @@ export interface Services {
   gazetteer: Gazetteer;
   mailer: Mailer;
   notifier: Notifier;
+  receiptCheckers: ReceiptCheckers;
   keyedHash: KeyedHash;
   now: () => Date;
 }
@@ -26,6 +28,7 @@ export async function createServices(settings: Settings, store: Store): Promise<
     gazetteer: openGazetteer(),
     mailer: createMailer(settings),
     notifier: createLocalNotifier(store.db),
+    receiptCheckers: openReceiptCheckers(settings),
     keyedHash: await openKeyedHash(store.db, settings.secretKey),
     now: () => new Date(),
   };

@@ -14,3 +14,14 @@ export const platformSignInSchema = z.object({
   code: signInCodeSchema.nullish(),
 });
 export type PlatformSignIn = z.infer<typeof platformSignInSchema>;
+
+/** The providers that this server is set up for. */
+export const providersSchema = z.object({
+  apple: z.boolean(),
+  google: z.object({
+    clientIds: z.object({ ios: z.string().optional(), android: z.string().optional(), web: z.string().optional() }),
+    authorizationEndpoint: z.string(),
+    tokenEndpoint: z.string(),
+  }),
+});
+export type Providers = z.infer<typeof providersSchema>;

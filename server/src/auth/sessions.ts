@@ -75,7 +75,9 @@ export async function signIn(
 
 export const isSessionOf = (request: FastifyRequest): SQL => eq(sessions.tokenHash, hashOf(sessionToken(request)!));
 
+export const clearSessionCookie = (reply: FastifyReply): void => void reply.clearCookie(COOKIE, { path: COOKIE_PATH });
+
 export async function signOut({ db }: Services, reply: FastifyReply): Promise<void> {
   await db.delete(sessions).where(isSessionOf(reply.request));
-  reply.clearCookie(COOKIE, { path: COOKIE_PATH });
+  clearSessionCookie(reply);
 }

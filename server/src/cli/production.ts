@@ -7,7 +7,7 @@ export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|
 const UNSAFE_MAIL_OPTIONS = { ignoreTLS: 'true', 'tls.rejectUnauthorized': 'false', logger: 'true' };
 
 function* problemsWith(
-  { smtpUrl, mailFrom, publicUrl, host }: Settings,
+  { smtpUrl, mailFrom, publicUrl, host, apple, google, play }: Settings,
   env: NodeJS.ProcessEnv,
 ): Generator<string> {
   if (!smtpUrl) yield 'SMTP_URL is not set, so sign-in codes would be printed instead of mailed.';
@@ -20,6 +20,10 @@ function* problemsWith(
     yield `PUBLIC_URL is not set, though HOST is ${host}. Give the https:// address that people use.`;
   if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname))
     yield 'PUBLIC_URL is not https://, so sessions and plans would travel unencrypted.';
+  for (const address of [apple.keysUrl, google.keysUrl, google.authorizationEndpoint, google.tokenEndpoint, play.apiUrl]) {
+    if (address.startsWith('http:') && !isLoopback(new URL(address).hostname))
+      yield `${address} is not https://, so sign-ins or purchases could be forged.`;
+  }
   if (env.NODE_TLS_REJECT_UNAUTHORIZED === '0')
     yield 'NODE_TLS_REJECT_UNAUTHORIZED=0 switches off every certificate check.';
 }

@@ -19,6 +19,9 @@ export const ALLOWANCES = {
   friendRequests: { most: 3_000, seconds: DAY, what: 'friend requests' },
   unknownHandles: { most: 60, seconds: HOUR, what: 'handles or links that nobody has' },
   joins: { most: 100, seconds: HOUR, what: 'group links' },
+  receipts: { most: 120, seconds: HOUR, what: 'receipts' },
+  exports: { most: 20, seconds: HOUR, what: 'exports' },
+  identityTokenUses: { most: 1, seconds: 2 * HOUR, what: 'uses of one sign-in' },
   uploads: { most: 60, seconds: HOUR, what: 'photos' },
 } satisfies Record<string, { most: number; seconds: number; what: string }>;
 
