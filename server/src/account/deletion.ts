@@ -3,12 +3,14 @@ import { wakeApps } from '../alerts/waiting-apps';
 import { lockPersonAndFriendships } from '../crossings/locks';
 import { rateCounts, signInCodes, users } from '../db/schema';
 import { inTransaction } from '../db/transaction';
+import { leaveAllGroups } from '../groups/membership';
 import type { Services } from '../services';
 
 /** Removes an account at once and whole. Whatever has a foreign key to the user goes with that row; the rest is here. */
 export function deleteAccount({ db, keyedHash }: Services, userId: string): Promise<void> {
   return inTransaction(db, async (tx) => {
     await lockPersonAndFriendships(tx, userId);
+    await leaveAllGroups(tx, userId);
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
 
     // The versions stay as they are, so that an edit which a friend has under way is not taken for stale.
@@ -22,7 +24,9 @@ export function deleteAccount({ db, keyedHash }: Services, userId: string): Prom
 
     const emailHash = user?.email && keyedHash(user.email);
     if (emailHash) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
-    await tx.delete(rateCounts).where(sql`split_part(${rateCounts.key}, ':', 2) in (${userId}, ${emailHash ?? userId})`);
+    await tx
+      .delete(rateCounts)
+      .where(sql`split_part(${rateCounts.key}, ':', 2) in (${userId}, ${emailHash ?? userId})`);
     // Their other devices learn at once that they are signed out.
     await wakeApps(tx, [userId]);
   });

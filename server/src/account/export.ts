@@ -5,6 +5,7 @@ import * as table from '../db/schema';
 import type { Database } from '../db/store';
 import { friendListOf } from '../friends/queries';
 import { userById } from '../people/queries';
+import { PHOTO_TYPE } from '../photos/encode';
 import type { Services } from '../services';
 
 const EVERY_ONE = Number.MAX_SAFE_INTEGER;
@@ -30,20 +31,34 @@ async function ownRows(db: Database, id: string): Promise<Record<string, Section
   };
 }
 
-/** Rows that also hold a secret or something of other people's, cut down to what the person may have. */
-async function trimmedRows(services: Services, id: string): Promise<Record<string, Section>> {
-  const { db } = services;
-  const { alerts, groups, groupMembers, joinRequests, sessions } = table;
-  const { friends, incoming, outgoing, blocked, hiddenIds } = await friendListOf(db, id);
-  const named = ({ id, displayName, handle }: (typeof incoming)[number]): object => ({ id, displayName, handle });
+async function people(db: Database, userId: string): Promise<Record<string, Section>> {
+  const { friends, incoming, outgoing, blocked, hiddenIds } = await friendListOf(db, userId);
+  const named = ({ id, displayName, handle }: (typeof incoming)[number]): object => ({
+    id,
+    displayName,
+    handle,
+  });
   return {
     friends: friends.map(named),
     friendRequestsReceived: incoming.map(named),
     friendRequestsSent: outgoing,
     blocked,
-    tripsHiddenFrom: hiddenIds.map((personId) => ({ id: personId })),
+    tripsHiddenFrom: hiddenIds.map((id) => ({ id })),
+  };
+}
+
+/** Rows that also hold a secret or something of other people's, cut down to what the person may have. */
+async function trimmedRows(services: Services, id: string): Promise<Record<string, Section>> {
+  const { db } = services;
+  const { alerts, groups, groupMembers, joinRequests, sessions } = table;
+  return {
     groups: await db
-      .select({ id: groups.id, name: groups.name, admin: groupMembers.admin, joinedAt: groupMembers.joinedAt })
+      .select({
+        id: groups.id,
+        name: groups.name,
+        admin: groupMembers.admin,
+        joinedAt: groupMembers.joinedAt,
+      })
       .from(groupMembers)
       .innerJoin(groups, eq(groups.id, groupMembers.groupId))
       .where(eq(groupMembers.userId, id)),
@@ -53,31 +68,44 @@ async function trimmedRows(services: Services, id: string): Promise<Record<strin
       .where(eq(joinRequests.userId, id)),
     // The words of a crossing's alert describe the friend's plan.
     alerts: (await readAlerts(services, eq(alerts.userId, id), EVERY_ONE)).map(
-      ({ type, friendId, read, createdAt, title, body }) => ({ type, friendId, read, createdAt, ...(type !== 'crossing' && { title, body }) }),
+      ({ type, friendId, read, createdAt, title, body }) => ({
+        type,
+        friendId,
+        read,
+        createdAt,
+        ...(type !== 'crossing' && { title, body }),
+      }),
     ),
-    sessions: await db.select({ createdAt: sessions.createdAt, expiresAt: sessions.expiresAt }).from(sessions).where(eq(sessions.userId, id)),
+    sessions: await db
+      .select({ createdAt: sessions.createdAt, expiresAt: sessions.expiresAt })
+      .from(sessions)
+      .where(eq(sessions.userId, id)),
   };
 }
 
-/** Everything that the server holds of a person, as of one moment, and nothing of their friends' plans. */
-export function exportAccount(services: Services, userId: string): Promise<Record<string, unknown>> {
-  return services.db.transaction(
-    async (db) => {
-      const { photoId: _, ...profile } = await userById(db, userId);
-      const [photo] = await db.select({ full: table.photos.full }).from(table.photos).where(eq(table.photos.userId, userId));
-      const sections = { ...(await ownRows(db, userId)), ...(await trimmedRows({ ...services, db }, userId)) };
-      const places: Record<string, Place | undefined> = {};
-      for (const row of Object.values(sections).flat()) {
-        if ('placeId' in row && typeof row.placeId === 'string') places[row.placeId] = services.gazetteer.find(row.placeId);
-      }
-      return {
-        exportedAt: services.now(),
-        profile,
-        ...sections,
-        places,
-        photo: photo ? `data:${PHOTO_TYPE};base64,${Buffer.from(photo.full).toString('base64')}` : null,
-      };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+/** Everything that the server holds of a person, and nothing of their friends' plans. */
+export async function exportAccount(services: Services, userId: string): Promise<Record<string, unknown>> {
+  const { db, gazetteer, now } = services;
+  const { photoId: _, ...profile } = await userById(db, userId);
+  const [photo] = await db
+    .select({ full: table.photos.full })
+    .from(table.photos)
+    .where(eq(table.photos.userId, userId));
+  const sections = {
+    ...(await ownRows(db, userId)),
+    ...(await people(db, userId)),
+    ...(await trimmedRows(services, userId)),
+  };
+  const places: Record<string, Place | undefined> = {};
+  for (const row of Object.values(sections).flat()) {
+    if ('placeId' in row && typeof row.placeId === 'string')
+      places[row.placeId] = gazetteer.find(row.placeId);
+  }
+  return {
+    exportedAt: now(),
+    profile,
+    ...sections,
+    places,
+    photo: photo ? `data:${PHOTO_TYPE};base64,${Buffer.from(photo.full).toString('base64')}` : null,
+  };
 }

@@ -28,28 +28,37 @@ const PROVIDERS = {
 };
 
 export const notConfirmed = (provider: Provider): Refusal =>
-  badInput('identity_refused', `${PROVIDERS[provider].name} did not confirm that sign-in. Try again.`, 'identityToken');
+  badInput(
+    'identity_refused',
+    `${PROVIDERS[provider].name} did not confirm that sign-in. Try again.`,
+    'identityToken',
+  );
 
 /** Tells a provider that cannot be reached from a token that is wrong. */
 function keysAt(url: string, provider: Provider): JWTVerifyGetKey {
   const keys = createRemoteJWKSet(new URL(url));
   return (header, token) =>
     keys(header, token).catch((error: unknown) => {
-      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
+        throw error;
       logFailure(`Fetching the keys of ${provider}`, error);
       const message = `${PROVIDERS[provider].name} cannot be reached. Try again, or use an e-mail code.`;
       throw new Refusal(503, { code: 'provider_unreachable', message }, 10);
     });
 }
 
-export function createIdentityChecker({ apple, google }: Settings): (attempt: PlatformSignIn, now: Date) => Promise<Identity> {
+export function createIdentityChecker({
+  apple,
+  google,
+}: Settings): (attempt: PlatformSignIn, now: Date) => Promise<Identity> {
   const audiences = { apple: [apple.clientId], google: Object.values(google.clientIds) };
   const keys = { apple: keysAt(apple.keysUrl, 'apple'), google: keysAt(google.keysUrl, 'google') };
 
   return async ({ provider, identityToken, nonce }, now) => {
     const { name, issuer, runsMailbox } = PROVIDERS[provider];
-    const audience = audiences[provider].filter((id) => id !== undefined);
-    if (audience.length === 0) throw badInput('provider_not_set_up', `This server is not set up for ${name} sign-in.`, 'provider');
+    const audience = audiences[provider].filter((id): id is string => !!id);
+    if (audience.length === 0)
+      throw badInput('provider_not_set_up', `This server is not set up for ${name} sign-in.`, 'provider');
 
     const { payload } = await jwtVerify(identityToken, keys[provider], {
       algorithms: ['RS256'],
@@ -67,6 +76,11 @@ export function createIdentityChecker({ apple, google }: Settings): (attempt: Pl
     const email = emailSchema.safeParse(payload.email).data;
     // Apple may send this as a string.
     const verified = String(payload.email_verified) === 'true';
-    return { provider, subject: payload.sub, email, vouched: !!email && verified && runsMailbox(email, payload) };
+    return {
+      provider,
+      subject: payload.sub,
+      email,
+      vouched: !!email && verified && runsMailbox(email, payload),
+    };
   };
 }
