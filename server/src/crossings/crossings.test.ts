@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { storedAndRecomputed } from '../testing/crossings';
-import { dice, FEW_CITIES, randomStep } from '../testing/random-life';
+import { dice } from '../testing/dice';
+import { FEW_CITIES, randomStep } from '../testing/random-life';
 import { CITY, startTestServer } from '../testing/server';
 
 let server;

@@ -14,7 +14,7 @@ export interface Reach {
   friendIds?: readonly string[];
 }
 
-function asStored(
+export function asStored(
   userId: string,
   { id, level, spans, friendId, myPlanId, friendPlanId }: Crossing,
 ): StoredCrossing {

@@ -1,26 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@timeline/core/days';
+import type { Dice } from './dice';
 import { CITY, type Member } from './server';
-
-/** A seeded source of choices. */
-export function dice(seed: number) {
-  const below = (count: number) =>
-    Math.floor(((seed = (Math.imul(seed, 1664525) + 1013904223) >>> 0) / 2 ** 32) * count);
-  const pick = <T>(items: readonly T[]) => items[below(items.length)]!;
-  return {
-    below,
-    pick,
-    some: <T>(items: readonly T[], oneIn: number) => items.filter(() => below(oneIn) === 0),
-  };
-}
 
 export const FEW_CITIES = [CITY.lisbon, CITY.porto, CITY.koeln, CITY.berlin];
 
-export function randomDetails(
-  { pick, some }: ReturnType<typeof dice>,
-  personIds: string[],
-  groupIds: string[] = [],
-) {
+export function randomDetails({ pick, some }: Dice, personIds: string[], groupIds: string[] = []) {
   return {
     placeId: pick(FEW_CITIES),
     audience: pick(['all', 'all', 'selected', 'crossing']),
@@ -35,7 +20,7 @@ export function randomDetails(
 }
 
 /** One thing that someone might do. It may be refused, but never with a server error. */
-export async function randomStep(roll: ReturnType<typeof dice>, people: Member[], groupIds: string[] = []) {
+export async function randomStep(roll: Dice, people: Member[], groupIds: string[] = []) {
   const { below, pick } = roll;
   const me = pick(people);
   const other = pick(people.filter((person) => person !== me));

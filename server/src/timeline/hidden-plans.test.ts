@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { formGroup } from '../testing/groups';
-import { dice, FEW_CITIES, randomDetails, randomStep } from '../testing/random-life';
+import { dice } from '../testing/dice';
+import { FEW_CITIES, randomDetails, randomStep } from '../testing/random-life';
 import { startTestServer } from '../testing/server';
 
 let server;
