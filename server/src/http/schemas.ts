@@ -30,6 +30,11 @@ export function useSchemas(api: FastifyInstance): void {
       ))(data);
   });
 
+  // Encoded once here, not again for each of the ETag, the length and the compression.
+  api.addHook('onSend', (_request, _reply, payload, done) =>
+    done(null, typeof payload === 'string' ? Buffer.from(payload) : payload),
+  );
+
   // Many clients send a JSON content type with every call, also those that have no body.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
