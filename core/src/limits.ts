@@ -21,6 +21,7 @@ export const LIMITS = {
 
   placeQuery: 200,
   calendarLocation: 1_000,
+  calendarFileMegabytes: 25,
 
   tips: 5_000,
   venueName: 120,

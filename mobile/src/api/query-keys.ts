@@ -6,6 +6,10 @@ export const queryKeys = {
   unreadAlerts: ['unread-alerts'],
   notificationPermission: ['notification-permission'],
 
+  calendarEvents: ['calendar-events'],
+  calendarDecisions: ['calendar-decisions'],
+  placeMatch: (text: string) => ['place-match', text],
+
   friends: ['friends'],
   invite: (code: string) => ['invite', code],
 

@@ -1,6 +1,7 @@
 import { alerts } from '@/alerts/strings';
 import { around } from '@/around/strings';
 import { auth } from '@/auth/strings';
+import { calendar } from '@/calendar/strings';
 import { common } from '@/components/strings';
 import { festivals } from '@/festivals/strings';
 import { friends } from '@/friends/strings';
@@ -18,6 +19,7 @@ export const strings = {
   alerts,
   around,
   auth,
+  calendar,
   common,
   festivals,
   friends,

@@ -49,3 +49,5 @@ jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 jest.mock('expo-notifications', () => require('./notification-centre').expoNotifications);
 jest.mock('expo-task-manager', () => require('./notification-centre').expoTaskManager);
 jest.mock('expo-background-task', () => require('./notification-centre').expoBackgroundTask);
+
+jest.mock('expo-calendar/legacy', () => require('./device-calendar').expoCalendar);

@@ -60,6 +60,16 @@ test.each([
   '',
 ])('%j names no city', (text) => expect(match(text)).toBeNull());
 
+test.each([
+  ['Palermo', 'IT'],
+  ['Belém', 'BR'],
+  ['Waterloo', 'CA'],
+  ['Tunis', 'TN'],
+])('%s is the city of that name, not a district, an old name or a country', (name, countryCode) => {
+  expect(search(name)[0]).toMatchObject({ name, countryCode });
+  expect(match(name)).toMatchObject({ name, countryCode });
+});
+
 test('every curated row is a place in the table, listed once', () => {
   const corrections = readCorrections();
   expect(corrections.filter(({ id, cityId }) => !find(String(cityId ?? id)))).toEqual([]);

@@ -3,13 +3,12 @@ import { followsPostcode, type LocationText, overlap, readLocation } from './loc
 import { ORDINARY_WORDS } from './location-words';
 import { NameKind } from './name-keys';
 import { bestFirst, type Hit } from './names';
-import { type Reading, readingsOf } from './readings';
+import { KNOWN_CITY_WEIGHT, type Reading, readingsOf } from './readings';
 
 /** A well-known city passes on its name alone; a village needs its country, region or postcode beside it. */
 const LEAST_SCORE = 5.3;
 const SURE_SCORE = 7.3;
 const GREAT_CITY_WEIGHT = 6.4;
-const KNOWN_CITY_WEIGHT = 5.8;
 const SHORTEST_MISTYPED_NAME = 7;
 
 const isTownName = ({ hit, standsAlone }: Reading): boolean => standsAlone && hit.kind <= NameKind.alternate;

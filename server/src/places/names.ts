@@ -35,6 +35,7 @@ const KIND_PENALTIES: Record<NameKind, number> = {
 const UNFINISHED_ALTERNATE_PENALTY = 0.9;
 // A street corner of a great city is no better known than a small town.
 const BEST_UNLISTED_SCORE = 3.7;
+const SIZEABLE_TOWN_WEIGHT = 5;
 const LEAST_WEIGHT_FOR_TYPOS = 4;
 const LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES = 5.6;
 
@@ -51,6 +52,15 @@ function leastOfBest(scores: Float32Array, count: number): number {
   let tenth = tenths.length;
   for (let seen = 0; tenth > 1 && seen < count;) seen += tenths[--tenth]!;
   return tenth / 10;
+}
+
+/** Austin was once called Waterloo, but a sizeable town that bears the name today comes first. */
+function behindTheNamesake(hits: Hit[]): Hit[] {
+  const namesake = hits.find(({ kind, score }) => kind === NameKind.own && score >= SIZEABLE_TOWN_WEIGHT);
+  if (!namesake) return hits;
+  return hits.map((hit) =>
+    hit.kind > NameKind.head ? { ...hit, score: Math.min(hit.score, namesake.score - 0.1) } : hit,
+  );
 }
 
 export function readNames({ weights, corrections }: Settlements): Names {
@@ -77,7 +87,9 @@ export function readNames({ weights, corrections }: Settlements): Names {
   for (const [row, { name, aliases, covers }] of corrections) {
     file(name, hit(row, NameKind.own));
     for (const alias of aliases) file(alias, hit(row, NameKind.head));
-    for (const part of covers) file(part, { ...hit(row, NameKind.alternate), covers: part });
+    // Palermo is in Sicily before it is in Buenos Aires, so little of a city's weight passes to its parts.
+    const score = Math.min(scoreOf(row, NameKind.alternate), 4.6 + weights[row]! / 10);
+    for (const part of covers) file(part, { row, kind: NameKind.alternate, score, covers: part });
   }
   const curatedKeys = [...curated.keys()];
 
@@ -98,9 +110,8 @@ export function readNames({ weights, corrections }: Settlements): Names {
   return {
     exactly(key) {
       const { from, to } = table.rowsStartingWith(`${key}\t`);
-      const hits = [...(curated.get(key) ?? [])];
-      for (let line = from; line < to; line++) hits.push(hitAt(line));
-      return hits;
+      const hits = Array.from({ length: to - from }, (_, index) => hitAt(from + index));
+      return [...(curated.get(key) ?? []), ...behindTheNamesake(hits)];
     },
 
     startingWith(prefix, count) {

@@ -17,6 +17,7 @@ export interface Reading {
   score: number;
 }
 
+export const KNOWN_CITY_WEIGHT = 5.7;
 const SMALLEST_CITY_NAMED_LIKE_A_REGION = 100_000;
 /** Shared among the phrases, so that a long text costs no more than a short one. */
 const NAMESAKES_READ = 240;
@@ -55,7 +56,14 @@ const isFiller = (word: string): boolean =>
   hasDigit(word) || isShortLatin(word, 2) || WORDS.FILLER_WORDS.has(word) || WORDS.AIRPORT_WORDS.has(word);
 
 /** "Georgia" and "Texas" are not the towns that share their names, but "Singapore" and "Berlin" are. */
-function meansAnArea(areas: Area[], { kind }: Hit, place: Settlement, ownCountry: Area | undefined): boolean {
+function meansAnArea(
+  areas: Area[],
+  { kind, score }: Hit,
+  place: Settlement,
+  ownCountry: Area | undefined,
+): boolean {
+  // Tunis is also the country's name in some language.
+  if (kind === NameKind.own && score >= KNOWN_CITY_WEIGHT) return false;
   if (areas.some(isCountry)) return place.name !== ownCountry?.name;
   const regions = areas.filter((area) => !isCounty(area));
   return (
@@ -84,7 +92,7 @@ export function readingsOf(atlas: Atlas, text: LocationText): Reading[] {
     const [byCountry = [], ...byParts] = around.map((area) =>
       qualifiers.filter((other) => !overlap(other, phrase) && area?.keys.includes(other.key)),
     );
-    const byRegion = byParts.flat();
+    const byRegion = byParts.flat().filter((other) => !byCountry.includes(other));
     const locatedBy = [...byCountry, ...byRegion];
     const standsAlone = [...phrase.before, ...phrase.after].every(
       (word) =>
