@@ -28,8 +28,9 @@ export interface Shield {
   on: boolean;
 }
 
+/** A save that `merges` renames a tip to a venue that another of the user's tips has. */
 export type TipChange = { tipId: string; place: Place } & (
-  { kind: 'saveTip'; input: TipInput } | { kind: 'deleteTip'; venueName: string }
+  { kind: 'saveTip'; input: TipInput; merges?: boolean } | { kind: 'deleteTip'; venueName: string }
 );
 
 export interface ShortlistChange {

@@ -18,6 +18,8 @@ export interface QueuedEdit<C extends Change = Change> {
 export type Queue = readonly QueuedEdit[];
 
 const isWaitingPlan = ({ state, change }: QueuedEdit): boolean => state === 'waiting' && isPlanChange(change);
+const isWaitingTip = ({ state, change }: QueuedEdit): boolean => state === 'waiting' && isTipChange(change);
+const mergesTips = (change: Change): boolean => change.kind === 'saveTip' && !!change.merges;
 
 /**
  * An edit replaces earlier ones of its subject. A waiting plan edit stays as a step where others may rest on it
@@ -29,13 +31,11 @@ export function withChangeQueued(queue: Queue, change: Change, id: string, now: 
   const isStep = (edit: QueuedEdit): boolean =>
     isWaitingPlan(edit) &&
     (edit !== lastPlan || edit.change.kind !== 'savePlan' || edit.change.input.kind === 'chapter');
-  // A later tip may use the name that this one gave up, so only the last waiting tip can be dropped.
-  const earlierTips = new Set(
-    queue.filter((edit) => edit.state === 'waiting' && isTipChange(edit.change)).slice(0, -1),
-  );
-  const kept = queue.filter(
-    (edit) => subjectOf(edit.change) !== subject || isStep(edit) || earlierTips.has(edit),
-  );
+  const lastTip = queue.filter(isWaitingTip).pop();
+  // A later tip may use the name that an edit gave up, and a merge needs both its tips.
+  const isTipStep = (edit: QueuedEdit): boolean =>
+    isWaitingTip(edit) && (edit !== lastTip || mergesTips(edit.change) || mergesTips(change));
+  const kept = queue.filter((edit) => subjectOf(edit.change) !== subject || isStep(edit) || isTipStep(edit));
   if (isPlanChange(change) && kept.filter(isWaitingPlan).length >= LIMITS.planBatch) {
     const message = `${LIMITS.planBatch} plan changes are waiting. Go online to send them before making more.`;
     throw conflict('queue_full', message);

@@ -17,7 +17,7 @@ const LONGEST_LINE = 2_000;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // "100 Maneiras", "7-Eleven" and "1.5 Degrees" keep their numbers.
 const NUMBERING = /\(?\p{Nd}{1,3}(?:[.)．）、](?!\p{Nd})|\s+[-–—]\s|:\s|\t)|\d\ufe0f?\u20e3|[①-⑳]/u;
-const BULLET = /[-–—+>•◦▪▫■□●○‣⁃∙·・→☐☑☒✓✔✅📍]\ufe0f?|\*(?!\*)|\[[ xX]?\]/u;
+const BULLET = /[-–—>•◦▪▫■□●○‣⁃∙·・→☐☑☒✓✔✅📍]\ufe0f?|\*|\+\s|\[[ xX]?\]/u;
 const MARKERS = new RegExp(`^(?:(?:${BULLET.source}|${NUMBERING.source})\\s*)+(?=\\S)`, 'u');
 const NOTE_SEPARATOR = /\s[-–—|]+(?:\s|$)|[-–]\s|—|:\s|：|\t/;
 const BRACKETED_NOTE = /^([^(]+)\s\(([^()]+)\)$/;
@@ -29,6 +29,9 @@ const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
 export const joinNotes = (first: string, second: string): string =>
   first.includes(second) ? first : `${first}\n${second}`.trim();
 
+const isHeading = (text: string): boolean =>
+  MARKED_HEADING.test(text) || categoryOfHeading(text) !== undefined;
+
 function nameAndNote(text: string): [name: string, note: string] {
   const separator = NOTE_SEPARATOR.exec(text);
   const bracketed = BRACKETED_NOTE.exec(text);
@@ -38,19 +41,21 @@ function nameAndNote(text: string): [name: string, note: string] {
   return [text.slice(0, separator.index), text.slice(separator.index + separator[0].length)];
 }
 
-function linesOf(text: string): { indent: number; marked: boolean; text: string }[] {
-  const lines = text.split(LINE_BREAK).filter((line) => !RULE.test(withoutInvisibles(line)));
+function linesOf(pasted: string): { indent: number; marked: boolean; text: string }[] {
+  const all = pasted.split(LINE_BREAK);
+  const tooLong = all.findIndex((line) => line.length > LONGEST_LINE);
+  if (tooLong >= 0)
+    throw badInput(
+      'line_too_long',
+      `Line ${tooLong + 1} is too long for one place. Put each place on its own line.`,
+    );
+  const lines = all.filter((line) => !RULE.test(withoutInvisibles(line)));
   if (lines.length > LIMITS.pastedLines)
     throw badInput(
       'list_too_long',
       `That list has ${lines.length} lines. Paste at most ${LIMITS.pastedLines} at a time.`,
     );
-  return lines.map((line, index) => {
-    if (line.length > LONGEST_LINE)
-      throw badInput(
-        'line_too_long',
-        `Line ${index + 1} is too long for one place. Put each place on its own line.`,
-      );
+  return lines.map((line) => {
     const text = line.replace(/^[\s\u200b-\u200f]+|\*\*/g, '').trim();
     const indent = /^[ \t\u00a0]*/.exec(line)![0].replace(/\t/g, '    ').length;
     return { indent, marked: MARKERS.test(text), text: text.replace(MARKERS, '') };
@@ -71,10 +76,10 @@ export function readPastedList(pasted: string): PastedPlace[] {
       return;
     }
     const [name, note] = nameAndNote(text.replace(MARKED_HEADING, ''));
-    const headingOf = note ? undefined : categoryOfHeading(name);
-    const opensList = !marked && !note && Boolean(lines[index + 1]?.marked);
-    const heading = !marked && (opensList || MARKED_HEADING.test(text) || Boolean(headingOf));
-    if (heading) section = headingOf;
+    const next = lines[index + 1];
+    const opensList = !note && next !== undefined && (next.marked || (index === 0 && isHeading(next.text)));
+    const heading = !marked && (opensList || isHeading(text));
+    if (heading) section = categoryOfHeading(name);
 
     const venueName = tidy(name);
     const key = `${heading} ${venueKey(venueName)}`;

@@ -54,6 +54,7 @@ export function CardList({ sections, header, footer, onRefresh }: Props): ReactE
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}
     />
   );

@@ -51,3 +51,5 @@ jest.mock('expo-task-manager', () => require('./notification-centre').expoTaskMa
 jest.mock('expo-background-task', () => require('./notification-centre').expoBackgroundTask);
 
 jest.mock('expo-calendar/legacy', () => require('./device-calendar').expoCalendar);
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

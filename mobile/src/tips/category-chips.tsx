@@ -1,7 +1,7 @@
 import { TIP_CATEGORIES, type TipCategory } from '@timeline/core/tips/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Chip, ChipRow } from '@/components/chip';
 
@@ -19,14 +19,17 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
       </AppText>
       <ChipRow>
         {TIP_CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={t(`tips.category.${category}`)}
-            selected={category === value}
-            onPress={() => onChange(category)}
-          />
+          <View key={category} style={styles.third}>
+            <Chip
+              label={t(`tips.category.${category}`)}
+              selected={category === value}
+              onPress={() => onChange(category)}
+            />
+          </View>
         ))}
       </ChipRow>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ third: { flexGrow: 1, flexBasis: '30%' } });

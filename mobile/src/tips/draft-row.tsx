@@ -81,7 +81,12 @@ export function DraftRow({ index, draft, venues, own, onChange }: Props): ReactE
                 <Chip
                   icon="users"
                   label={t('tips.paste.useName', { name: likeliest.name })}
-                  onPress={() => change({ venueName: likeliest.name })}
+                  onPress={() =>
+                    change({
+                      venueName: likeliest.name,
+                      category: category === 'other' ? likeliest.category : category,
+                    })
+                  }
                 />
               </ChipRow>
             )

@@ -1,15 +1,15 @@
 import type { Person } from '@timeline/core/people/schemas';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { tipsByCity } from './tips-by-city';
 import { useFriendTips } from './use-tips';
+import { useFirstFew } from './use-first-few';
 
 const FIRST_CITIES = 6;
 const NAMES_SHOWN = 3;
@@ -18,9 +18,8 @@ const NAMES_SHOWN = 3;
 export function FriendTips({ person }: { person: Pick<Person, 'id' | 'displayName'> }): ReactElement {
   const { t } = useTranslation();
   const query = useFriendTips(person.id);
-  const [showAll, setShowAll] = useState(false);
   const cities = query.data ? tipsByCity(query.data.tips, query.data.places) : [];
-  const shown = showAll ? cities : cities.slice(0, FIRST_CITIES);
+  const [shown, showAll] = useFirstFew(cities, FIRST_CITIES);
 
   return (
     <Section title={t('tips.friend.title')}>
@@ -49,14 +48,7 @@ export function FriendTips({ person }: { person: Pick<Person, 'id' | 'displayNam
                 onPress={() => router.push(`/cities/${place.id}?by=${person.id}`)}
               />
             ))}
-            {shown.length < cities.length && (
-              <Button
-                small
-                kind="text"
-                label={t('tips.friend.more', { count: cities.length })}
-                onPress={() => setShowAll(true)}
-              />
-            )}
+            {showAll}
           </Card>
         )}
       </QueryView>

@@ -2,18 +2,18 @@ import { addDays } from '@timeline/core/days';
 import type { Span } from '@timeline/core/spans';
 import { tiesToCity } from '@timeline/core/tips/city-ties';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Avatar } from '@/components/avatar';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { space } from '@/theme/tokens';
 import { useTimeline } from '@/timeline/use-timeline';
 import { useToday } from '@/utils/use-today';
 import type { CityGuide } from './use-city-guide';
+import { useFirstFew } from './use-first-few';
 
 const DAYS_REMEMBERED = 3 * 365;
 const FIRST_FRIENDS = 3;
@@ -22,12 +22,11 @@ const FIRST_FRIENDS = 3;
 export function NoTips({ guide: { place, venues }, days }: { guide: CityGuide; days?: Span }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [showAll, setShowAll] = useState(false);
   const { data } = useTimeline({ days: { startDate: addDays(today, -DAYS_REMEMBERED), endDate: today } });
   const ties = tiesToCity(data?.rows ?? [], place.id, today, days).filter(
     (tie) => tie.livesThere || tie.hasBeen,
   );
-  const shown = showAll ? ties : ties.slice(0, FIRST_FRIENDS);
+  const [shown, showAll] = useFirstFew(ties, FIRST_FRIENDS);
 
   return (
     <Card rows>
@@ -48,14 +47,7 @@ export function NoTips({ guide: { place, venues }, days }: { guide: CityGuide; d
           onPress={() => router.push(`/friends/${friend.id}`)}
         />
       ))}
-      {shown.length < ties.length && (
-        <Button
-          small
-          kind="text"
-          label={t('tips.empty.more', { count: ties.length })}
-          onPress={() => setShowAll(true)}
-        />
-      )}
+      {showAll}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ export const tips = {
   friendsRecommend: 'Friends recommend',
   seeAll: 'See all {{count}}',
   planTrip: 'Plan a trip to {{city}}',
+  showAll: 'Show all {{count}}',
   inCity: 'Tips for {{city}}',
   category: { eat: 'Eat', do: 'Do', coffee: 'Coffee', drink: 'Drink', stay: 'Stay', other: 'Other' },
   filter: {
@@ -31,18 +32,15 @@ export const tips = {
     recommend: 'I recommend this too',
     recommended: 'Added to your tips',
     edit: 'Edit your tip',
-    allNotes: 'Show all {{count}}',
     noNote: 'Recommends it',
   },
   empty: {
     title: 'No tips for {{city}} yet',
-    ask: 'These friends know the city. Ask them for a favourite.',
+    ask: 'Ask a friend who knows the city.',
     first: 'When a friend adds a favourite place there, it shows here.',
     offline: 'Tips for {{city}} need a connection. They will load when you are back online.',
-    more: 'Show all {{count}}',
   },
-  hiddenTrip:
-    'A plan of yours in {{city}} is hidden from some friends. All your friends will see this tip, but not when you wrote it.',
+  hiddenTrip: 'Your plan in {{city}} is hidden from some friends. They will still see your tip.',
   tab: {
     findCity: 'Find a city’s tips',
     paste: 'Paste a list',
@@ -54,6 +52,7 @@ export const tips = {
     searchCities: 'Search these cities',
     noMatch: 'Nothing matches',
     checkSpelling: 'Check the spelling, or try fewer words.',
+    cities: 'Cities your friends know',
     openCity: 'All tips',
     openCityNamed: 'All tips for {{city}}',
     pasteNotes: 'Paste from your notes',
@@ -63,7 +62,7 @@ export const tips = {
   },
   prompt: {
     title: 'How was {{city}}?',
-    message: 'Leave your favourite place for the next friend who goes.',
+    message: 'Leave a tip for the next friend who goes.',
     add: 'Add a favourite',
     dismiss: 'Not this time',
   },
@@ -119,5 +118,5 @@ export const tips = {
     untick: 'Take {{name}} off your shortlist',
   },
   unsent: 'Not sent yet',
-  friend: { title: 'Tips', none: '{{name}} has not left any tips yet.', more: 'Show all {{count}} cities' },
+  friend: { title: 'Tips', none: '{{name}} has not left any tips yet.' },
 } as const;

@@ -74,6 +74,7 @@ export function TipForm({ editing }: { editing?: PlacedTip }): ReactElement {
         kind: 'saveTip',
         tipId: editing?.tip.id ?? earlier?.id ?? freshId,
         place: place!,
+        merges: !!(editing && earlier),
         input: { ...fields, category, note: fields.note || earlier?.note },
       }),
     onSuccess() {

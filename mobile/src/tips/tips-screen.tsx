@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,27 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { queryClient } from '@/api/query-client';
 import { queryKeys } from '@/api/query-keys';
 import { Button } from '@/components/button';
+import { CardList } from '@/components/card-list';
 import { FloatingButton } from '@/components/floating-button';
 import { SearchInput } from '@/components/input';
 import { Notice } from '@/components/notice';
-import { Page, useListPadding } from '@/components/page';
+import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { RoundButton } from '@/components/round-button';
 import { Segmented } from '@/components/segmented';
-import { useRefreshing } from '@/components/use-refreshing';
 import { PlacePicker } from '@/places/place-input';
 import { space } from '@/theme/tokens';
 import { AfterTripPrompt } from './after-trip-prompt';
 import { ComingTrips } from './coming-trips';
-import { cityLines, ownLines, TipsTabLine } from './tips-tab-lines';
+import { citySections, ownSections } from './tab-sections';
 import { useOwnTips, useTippedCities } from './use-tips';
 
 const SEARCH_FROM = 12;
 
 export function TipsScreen(): ReactElement {
   const { t } = useTranslation();
-  const padding = useListPadding();
-  const refresh = useRefreshing(() => queryClient.invalidateQueries({ queryKey: queryKeys.tips }));
   const own = useOwnTips();
   const tipped = useTippedCities();
   const [whose, setWhose] = useState<'yours' | 'friends'>('yours');
@@ -34,13 +31,15 @@ export function TipsScreen(): ReactElement {
   const [finding, setFinding] = useState(false);
   const yours = whose === 'yours';
   const total = (yours ? own.data?.tips.length : tipped.data?.cities.length) ?? 0;
-  const lines =
-    (yours ? own.data && ownLines(own.data, typed) : tipped.data && cityLines(tipped.data, typed)) ?? [];
+  const sections =
+    (yours
+      ? own.data && ownSections(own.data, typed, t)
+      : tipped.data && citySections(tipped.data, typed, t)) ?? [];
   const add = (): void => router.push('/tips/new');
   const paste = (): void => router.push('/tips/paste');
 
   const header = (
-    <View style={[styles.header, !yours && styles.aboveCard]}>
+    <View style={styles.header}>
       <AfterTripPrompt />
       <ComingTrips />
       <Segmented
@@ -84,18 +83,15 @@ export function TipsScreen(): ReactElement {
       }
       floating={<FloatingButton label={t('tips.add')} onPress={add} />}
     >
-      <FlashList
-        {...refresh}
-        data={lines}
-        keyExtractor={(line) => line.key}
-        getItemType={(line) => line.type}
-        renderItem={({ item }) => <TipsTabLine line={item} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<QueryView<unknown> query={yours ? own : tipped}>{() => empty}</QueryView>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={padding}
+      <CardList
+        sections={sections}
+        header={header}
+        footer={
+          sections.length > 0 ? null : (
+            <QueryView<unknown> query={yours ? own : tipped}>{() => empty}</QueryView>
+          )
+        }
+        onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.tips })}
       />
       <PlacePicker
         open={finding}
@@ -109,5 +105,4 @@ export function TipsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: space.l },
-  aboveCard: { paddingBottom: space.l },
 });

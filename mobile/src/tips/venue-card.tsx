@@ -53,7 +53,7 @@ export function VenueCard({ venue, guide, open, onToggle }: Props): ReactElement
                     {own ? t('common.you') : person.displayName}
                   </AppText>
                   {marks[0] && `, ${t(`tips.tie.${marks[0]}`)}`}
-                  {!!tip.note && ` “${tip.note.replace(/\s+/g, ' ')}”`}
+                  {!!tip.note && `${marks[0] ? '\n' : ' '}“${tip.note.replace(/\s+/g, ' ')}”`}
                 </>
               )}
             </AppText>

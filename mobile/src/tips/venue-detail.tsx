@@ -2,7 +2,7 @@ import type { Place } from '@timeline/core/places/schemas';
 import type { Venue } from '@timeline/core/tips/schemas';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
@@ -14,6 +14,7 @@ import { space } from '@/theme/tokens';
 import { HiddenTripNote } from './hidden-trip-note';
 import { recommendToo } from './tip-edits';
 import type { Voice } from './venue-voices';
+import { useFirstFew } from './use-first-few';
 
 const FIRST_NOTES = 12;
 
@@ -26,8 +27,7 @@ interface Props {
 export function VenueDetail({ venue, place, voices }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useLook();
-  const [showAll, setShowAll] = useState(false);
-  const shown = showAll ? voices : voices.slice(0, FIRST_NOTES);
+  const [shown, showAll] = useFirstFew(voices, FIRST_NOTES);
   const ownTip = voices.find((voice) => voice.own)?.tip;
 
   async function copyName(): Promise<void> {
@@ -41,14 +41,7 @@ export function VenueDetail({ venue, place, voices }: Props): ReactElement {
       {shown.map((voice) => (
         <Note key={voice.tip.id} {...voice} />
       ))}
-      {shown.length < voices.length && (
-        <Button
-          small
-          kind="text"
-          label={t('tips.venue.allNotes', { count: voices.length })}
-          onPress={() => setShowAll(true)}
-        />
-      )}
+      {showAll}
       {!ownTip && <HiddenTripNote place={place} />}
       <View style={styles.actions}>
         {ownTip ? (
