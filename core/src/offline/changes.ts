@@ -1,4 +1,5 @@
 import type { Place } from '../places/schemas';
+import type { FinishedDraft } from '../plans/draft';
 import type { Exclusions, PlanInput } from '../plans/schemas';
 import type { ShortlistInput, TipInput } from '../tips/schemas';
 import { venueKey } from '../tips/venue-key';
@@ -10,6 +11,8 @@ export interface SavePlan {
   place: Place;
   /** Whom this edit newly hides the plan from. */
   exclusions?: Exclusions;
+  /** The plan as last synced, from which a stale edit's own changes can be told. */
+  synced?: FinishedDraft;
 }
 
 export interface DeletePlan {

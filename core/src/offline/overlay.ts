@@ -1,6 +1,6 @@
 import type { FriendList } from '../people/schemas';
 import { withEditsApplied } from '../plans/batch';
-import { withPlanSaved } from '../plans/save';
+import { withOwnPlanSaved } from '../plans/outlook';
 import type { OwnPlanList } from '../plans/schemas';
 import { type Change, isPlanChange, isShield } from './changes';
 
@@ -13,25 +13,12 @@ export function plansWithChanges(
   const edits = changes.filter(isPlanChange).map((change) => ({ input: null, ...change }));
   if (edits.length === 0) return synced;
   const places = { ...synced.places, ...Object.fromEntries(edits.map(({ place }) => [place.id, place])) };
-  const now = new Date().toISOString();
   const { plans } = withEditsApplied(
     synced.plans,
     edits,
-    (current, input, { planId, place }) =>
-      // Only the server can tell a stale edit from one whose answer was lost.
-      withPlanSaved(
-        current,
-        { ...input, baseVersion: null },
-        {
-          id: planId,
-          ownerId,
-          countryCode: place.countryCode,
-          now,
-          returnPlanId: input.returnPlanId ?? `${planId}-return`,
-          cityName: (placeId) => places[placeId]!.name,
-        },
-      ),
-    now,
+    (current, input, edit) =>
+      withOwnPlanSaved({ plans: [...current], places }, { ...edit, input }, ownerId).plans,
+    new Date().toISOString(),
   );
   return { plans, places };
 }

@@ -1,15 +1,14 @@
 import type { FriendList } from '../people/schemas';
 import type { PlacesById } from '../places/schemas';
 import type { OwnPlanList } from '../plans/schemas';
+import { FOR_ALL_FRIENDS } from '../plans/sharing';
 import type { Span } from '../spans';
 import type { Row, Timeline } from '../timeline/schemas';
 import { type Bond, ownSegments, sightOf } from '../visibility/sight';
 import { type PlanFacts, type Stay, staysOf } from '../visibility/stays';
 
-const OPEN = { audience: 'all', selectedIds: [], groupIds: [], hiddenFrom: [], shownTo: [] } as const;
-
 /** The days of a friend's that the user already sees, in the form that `sightOf` takes. */
-const seenStays = ({ segments }: Row, places: PlacesById): Stay[] =>
+export const seenStays = ({ segments }: Row, places: PlacesById): Stay[] =>
   segments.map(({ planId, kind, placeId, startDate, endDate }) => ({
     plan: {
       id: planId,
@@ -18,7 +17,7 @@ const seenStays = ({ segments }: Row, places: PlacesById): Stay[] =>
       countryCode: places[placeId]!.countryCode,
       startDate,
       endDate,
-      ...OPEN,
+      ...FOR_ALL_FRIENDS,
     },
     home: undefined,
     startDate,

@@ -23,12 +23,13 @@ export function checkTrip(plans: readonly Plan[], trip: Plan, cityName: (placeId
     throw badInput('trip_too_long', message, 'endDate');
   }
   const [other] = tripsInTheWay(plans, trip);
-  if (other) {
-    throw new Refusal(409, {
-      code: 'trip_overlap',
-      message: `This shares a day with your trip to ${cityName(other.placeId)}, ${spanInWords(spanOf(other))}. Change the dates of one of them.`,
-      field: other.startDate <= trip.startDate ? 'startDate' : 'endDate',
-      planId: other.id,
-    });
-  }
+  if (other) throw overlapRefusal(trip, other, cityName(other.placeId));
 }
+
+export const overlapRefusal = (trip: { startDate: Day }, other: Plan, otherCity: string): Refusal =>
+  new Refusal(409, {
+    code: 'trip_overlap',
+    message: `This shares a day with your trip to ${otherCity}, ${spanInWords(spanOf(other))}. Change the dates of one of them.`,
+    field: other.startDate <= trip.startDate ? 'startDate' : 'endDate',
+    planId: other.id,
+  });

@@ -21,9 +21,12 @@ export const queryKeys = {
   proposals: ['proposals'],
   proposal: (id: string) => ['proposals', id],
 
+  place: (id: string) => ['place', id],
   placeSearch: (text: string) => ['place-search', text],
 
   plans: ['plans'],
+  seenPlan: (id: string) => ['plans', id],
+  viewOfMe: (friendId: string) => ['view-of-me', friendId],
 
   timelines: ['timeline'],
   timeline: (groupId = 'friends') => ['timeline', groupId],

@@ -11,6 +11,7 @@ import { navigation } from '@/navigation/strings';
 import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
 import { pings } from '@/pings/strings';
+import { plans } from '@/plans/strings';
 import { places } from '@/places/strings';
 import { timeline } from '@/timeline/strings';
 import { tips } from '@/tips/strings';
@@ -30,6 +31,7 @@ export const strings = {
   photos,
   pings,
   places,
+  plans,
   timeline,
   tips,
 };

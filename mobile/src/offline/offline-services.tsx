@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useProfile } from '@/auth/profile';
 import { useFriends } from '@/friends/use-friends';
+import { useGroups } from '@/groups/use-groups';
 import { useOwnPlans } from '@/plans/use-own-plans';
 import { useTimeline } from '@/timeline/use-timeline';
 import { keepCaching, restoreCache } from './cache';
@@ -27,10 +28,11 @@ export function OfflineServices({ children }: { children: ReactNode }): ReactNod
   );
 }
 
-/** Planning offline needs these three, whichever screens have been opened. */
+/** Planning offline needs these, whichever screens have been opened. */
 function KeepSynced({ accountId }: { accountId: string }): null {
   useOwnPlans();
   useFriends();
+  useGroups();
   useTimeline();
   useEffect(() => keepSyncing(accountId), [accountId]);
   return null;

@@ -16,7 +16,9 @@ export async function applyExclusions(change: Change): Promise<void> {
 }
 
 async function sendTogether(changes: Change[]): Promise<(RefusalBody | null)[]> {
-  const edits = changes.filter(isPlanChange).map(({ place, kind, ...edit }) => ({ input: null, ...edit }));
+  const edits = changes
+    .filter(isPlanChange)
+    .map(({ place, kind, ...edit }) => ({ input: null, ...edit, synced: undefined }));
   return (await answer(api.POST('/plans/batch', { body: { edits } }))).refusals;
 }
 

@@ -2,6 +2,7 @@ import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query
 import type { Span } from '@timeline/core/spans';
 import { mergeTimelines, type RangedTimeline } from '@timeline/core/timeline/merge';
 import { openingRange, yearRange, yearsBeyond } from '@timeline/core/timeline/ranges';
+import type { Crossing } from '@timeline/core/timeline/schemas';
 import { useMemo } from 'react';
 import { answer, api } from '@/api/client';
 import { queryKeys } from '@/api/query-keys';
@@ -13,6 +14,8 @@ export interface TimelineQuery {
   data: RangedTimeline | undefined;
   /** The user's plans with an edit that the server has yet to take. */
   pendingIds: ReadonlySet<string>;
+  /** The crossings as the server gave them, before any queued edit. */
+  syncedCrossings: Crossing[];
   error: unknown;
   refetch: () => Promise<unknown>;
   /** Whether the `days` asked for are in `data` yet. */
@@ -62,5 +65,11 @@ export function useTimeline({ groupId, days }: { groupId?: string; days?: Span }
     combine: gather,
   });
   const synced = useMemo(() => main && mergeTimelines(main, parts), [main, parts]);
-  return { ...useTimelineOverlay(synced, groupId), error, refetch, beyond };
+  return {
+    ...useTimelineOverlay(synced, groupId),
+    syncedCrossings: synced?.crossings ?? [],
+    error,
+    refetch,
+    beyond,
+  };
 }

@@ -1,0 +1,59 @@
+import { addDays } from '../days';
+import type { Place } from '../places/schemas';
+import { Refusal, type RefusalBody } from '../refusal';
+import type { Span } from '../spans';
+import { withPlanSaved } from './save';
+import type { OwnPlanList, PlanInput } from './schemas';
+
+/** `withPlanSaved` on a device, which leaves staleness to the server: only it can tell that from a lost answer. */
+export function withOwnPlanSaved(
+  own: OwnPlanList,
+  { planId, input, place }: { planId: string; input: PlanInput; place: Place },
+  ownerId: string,
+): OwnPlanList {
+  const places = { ...own.places, [place.id]: place };
+  const plans = withPlanSaved(
+    own.plans,
+    { ...input, baseVersion: null },
+    {
+      id: planId,
+      ownerId,
+      countryCode: place.countryCode,
+      now: new Date().toISOString(),
+      returnPlanId: input.returnPlanId ?? `${planId}-return`,
+      cityName: (placeId) => places[placeId]!.name,
+    },
+  );
+  return { plans, places };
+}
+
+export type Outlook =
+  { after: OwnPlanList; refusal?: undefined } | { after?: undefined; refusal: RefusalBody };
+
+/** What saving would do: the user's plans afterwards, or why the server would refuse. */
+export function outlookOf(...args: Parameters<typeof withOwnPlanSaved>): Outlook {
+  try {
+    return { after: withOwnPlanSaved(...args) };
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: error.body };
+    throw error;
+  }
+}
+
+export interface OverlapFix {
+  /** The trip that gives way. */
+  trip: 'this' | 'other';
+  field: keyof Span;
+  day: string;
+}
+
+/** The earlier trip ends the day before the later one. Failing that, the one that ends later starts later. */
+export function overlapFix(trip: Span, other: Span, tripIsFixed = false): OverlapFix | null {
+  const fixes: [boolean, OverlapFix][] = [
+    [other.startDate < trip.startDate, { trip: 'other', field: 'endDate', day: addDays(trip.startDate, -1) }],
+    [trip.startDate < other.startDate, { trip: 'this', field: 'endDate', day: addDays(other.startDate, -1) }],
+    [trip.endDate < other.endDate, { trip: 'other', field: 'startDate', day: addDays(trip.endDate, 1) }],
+    [other.endDate < trip.endDate, { trip: 'this', field: 'startDate', day: addDays(other.endDate, 1) }],
+  ];
+  return fixes.find(([possible, fix]) => possible && !(tripIsFixed && fix.trip === 'this'))?.[1] ?? null;
+}

@@ -1,0 +1,78 @@
+import type { Basis } from '@timeline/core/offline/plan-basis';
+import { type Draft, inputOfDraft } from '@timeline/core/plans/draft';
+import { outlookOf } from '@timeline/core/plans/outlook';
+import type { OwnPlanList } from '@timeline/core/plans/schemas';
+import { type Span, spanOf } from '@timeline/core/spans';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/auth/profile';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { BestTips } from '@/tips/best-tips';
+import { OverlapNotice } from '../overlap-notice';
+import { ProblemNotice } from '../problem-notice';
+import { AudienceRow } from '../sharing/audience-row';
+import { ChapterEffects } from './chapter-effects';
+import { CompanyCard } from './company-card';
+import { Extras } from './extras';
+import { PreviewRow } from './preview-row';
+
+const NO_TEXT = { note: '', arrivalTime: '', flightNumber: '' };
+const CHANGED = { shouldDirty: true, shouldValidate: true };
+
+/** Everything that follows from the city, dates and audience. It does not watch the typed fields. */
+export function DraftInsights({ own, basis }: { own: OwnPlanList | undefined; basis: Basis }): ReactElement {
+  const { t } = useTranslation();
+  const { id: ownerId } = useProfile();
+  const { control, setValue } = useFormContext<Draft>();
+  const [kind, place, startDate, endDate, sharing] = useWatch({
+    control,
+    name: ['kind', 'place', 'startDate', 'endDate', 'sharing'],
+  });
+  const { planId, returnPlanId } = basis;
+
+  const dated = place && startDate && (endDate || kind === 'chapter');
+  const input = dated && {
+    ...inputOfDraft({ kind, place, startDate, endDate, sharing, ...NO_TEXT }),
+    returnPlanId,
+  };
+  const { after, refusal } = (input && own && outlookOf(own, { planId, input, place }, ownerId)) || {};
+  const plan = after?.plans.find(({ id }) => id === planId);
+  const move = (field: keyof Span, day: string): void => setValue(field, day, CHANGED);
+
+  return (
+    <>
+      {refusal?.code === 'trip_overlap' ? (
+        <OverlapNotice days={{ startDate: startDate!, endDate: endDate! }} planId={planId} onMove={move} />
+      ) : (
+        refusal && (
+          <ProblemNotice message={refusal.message}>
+            {refusal.code === 'trip_too_long' && (
+              <Button
+                small
+                label={t('plans.editor.makeChapter')}
+                onPress={() => setValue('kind', 'chapter', CHANGED)}
+              />
+            )}
+          </ProblemNotice>
+        )
+      )}
+      {after && plan?.kind === 'chapter' && (
+        <ChapterEffects before={own!.plans} after={after} chapter={plan} />
+      )}
+      {after && plan && <CompanyCard plans={after.plans} plan={plan} place={place!} onMove={move} />}
+      {place && <BestTips place={place} days={plan && spanOf(plan)} />}
+      <Card rows>
+        <AudienceRow
+          value={sharing}
+          onChange={(next) => setValue('sharing', next, CHANGED)}
+          country={place?.country}
+        >
+          {after && plan && <PreviewRow own={after} plan={plan} />}
+        </AudienceRow>
+        <Extras />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { addDays } from '@timeline/core/days';
+import type { OwnPlanList, Plan } from '@timeline/core/plans/schemas';
+import { widened } from '@timeline/core/timeline/ranges';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/list-row';
+import { PeoplePicker } from '@/components/people-picker';
+import { SeeAsFriend } from '../see-as-friend';
+import { useAcquaintances } from '../use-acquaintances';
+
+const DAYS_AROUND = 14;
+const DAYS_OF_OPEN_CHAPTER = 90;
+
+/** Shows the days around an unsaved plan as a chosen friend would get them. */
+export function PreviewRow({ own, plan }: { own: OwnPlanList; plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const { friends } = useAcquaintances();
+  const [choosing, setChoosing] = useState(false);
+  const [friendId, setFriendId] = useState<string>();
+  const friend = friends.find(({ id }) => id === friendId);
+  const { startDate } = plan;
+  const days = widened(
+    { startDate, endDate: plan.endDate ?? addDays(startDate, DAYS_OF_OPEN_CHAPTER) },
+    DAYS_AROUND,
+  );
+  return (
+    <>
+      <ListRow icon="eye" title={t('plans.preview.open')} onPress={() => setChoosing(true)} />
+      <PeoplePicker
+        single
+        open={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('plans.preview.choose')}
+        people={friends}
+        chosenIds={[]}
+        onChange={([id]) => setFriendId(id)}
+      />
+      {friend && (
+        <SeeAsFriend open friend={friend} draft={{ own, days }} onClose={() => setFriendId(undefined)} />
+      )}
+    </>
+  );
+}

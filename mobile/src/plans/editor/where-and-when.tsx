@@ -1,0 +1,70 @@
+import { addDays, daysBetween } from '@timeline/core/days';
+import type { Draft } from '@timeline/core/plans/draft';
+import { planKindSchema } from '@timeline/core/plans/schemas';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DayInput } from '@/components/day-input';
+import { Segmented } from '@/components/segmented';
+import { PlaceInput } from '@/places/place-input';
+import { space } from '@/theme/tokens';
+import { Remark } from '../remark';
+
+export function WhereAndWhen(): ReactElement {
+  const { t } = useTranslation();
+  const kind = useController<Draft, 'kind'>({ name: 'kind' }).field;
+  const place = useController<Draft, 'place'>({ name: 'place' });
+  const start = useController<Draft, 'startDate'>({ name: 'startDate' });
+  const end = useController<Draft, 'endDate'>({ name: 'endDate' });
+  const [startDate, endDate] = [start.field.value, end.field.value];
+  const chapter = kind.value === 'chapter';
+
+  function moveStart(day: string): void {
+    start.field.onChange(day);
+    // A plan moved past its own end keeps its length.
+    if (startDate && endDate && day > endDate)
+      end.field.onChange(addDays(day, daysBetween(startDate, endDate)));
+  }
+
+  return (
+    <>
+      <Segmented
+        label={t('plans.editor.kind')}
+        options={planKindSchema.options.map((value) => ({ value, label: t(`plans.kinds.${value}`) }))}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      {chapter && !(startDate && place.field.value) && (
+        <Remark icon="home">{t('plans.editor.chapterHint')}</Remark>
+      )}
+      <PlaceInput
+        label={t('plans.editor.city')}
+        value={place.field.value}
+        onChange={place.field.onChange}
+        error={place.fieldState.error?.message}
+      />
+      <View style={styles.pair}>
+        <DayInput
+          label={t('plans.editor.firstDay')}
+          value={startDate}
+          onChange={moveStart}
+          error={start.fieldState.error?.message}
+          style={styles.half}
+        />
+        <DayInput
+          label={t('plans.editor.lastDay')}
+          value={endDate}
+          min={startDate ?? undefined}
+          placeholder={chapter ? t('plans.editor.noEnd') : undefined}
+          onChange={end.field.onChange}
+          onClear={chapter ? () => end.field.onChange(null) : undefined}
+          error={chapter ? undefined : end.fieldState.error?.message}
+          style={styles.half}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.m }, half: { flex: 1 } });
