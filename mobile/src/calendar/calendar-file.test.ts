@@ -64,6 +64,12 @@ test('a rule with no end stops after two years, and extra dates count', async ()
   ]);
 });
 
+test.each(['\n', '\r', '  \r\n', '\r\n\r\n'])('lines may end in %j', async (ending) => {
+  expect(await daysIn(calendar(event(...THREE_DAYS)).replaceAll('\r\n', ending))).toEqual([
+    '2027-03-10 2027-03-12',
+  ]);
+});
+
 test('folded and escaped text is put together, from every calendar in the file', async () => {
   const folded = event(...THREE_DAYS, 'LOCATION:Storgata 1\\,\\n9008 Tro', ' msø');
   const { events } = await read(calendar(event(...THREE_DAYS)) + calendar(folded));

@@ -80,6 +80,14 @@ function occurrencesOf(
   return found;
 }
 
+/** The library takes "BEGIN:VEVENT " for some other thing. Before a folded line, the space belongs to the text. */
+const tidied = (text: string): string =>
+  text
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line, index, lines) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+
 function parseEvents(text: string): ICAL.Component[] {
   if (!/^BEGIN:VCALENDAR/i.test(text)) throw badInput('not_calendar', i18n.t('calendar.file.notCalendar'));
   try {
@@ -98,7 +106,7 @@ export async function readCalendarFile(file: Pick<Blob, 'size' | 'text'>, days: 
   const most = LIMITS.calendarFileMegabytes;
   if (file.size > most * 1e6)
     throw badInput('calendar_too_large', i18n.t('calendar.file.tooLarge', { most }));
-  const components = parseEvents((await file.text()).trim());
+  const components = parseEvents(tidied(await file.text()));
 
   const exceptions = new Map<string, ICAL.Component[]>();
   for (const component of components.filter((candidate) => candidate.hasProperty('recurrence-id'))) {

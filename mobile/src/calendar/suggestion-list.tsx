@@ -6,6 +6,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { queryClient } from '@/api/query-client';
+import { queryKeys } from '@/api/query-keys';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -30,6 +32,7 @@ export function SuggestionList({ events, children }: Props): ReactElement {
   function openInEditor(suggestion: Suggestion, city: Place | null): void {
     const { startDate, endDate } = suggestion;
     const id = newId();
+    if (city) queryClient.setQueryData(queryKeys.place(city.id), city);
     const params = {
       id,
       kind: 'trip',
