@@ -25,8 +25,8 @@ import { useQueuedChanges } from '@/offline/queue-store';
 import { themed, usePairShades } from '@/theme/themed';
 import { corner, size, space } from '@/theme/tokens';
 import { useTimeline } from '@/timeline/use-timeline';
+import { Aside } from '@/tips/aside';
 import { useToday } from '@/utils/use-today';
-import { Remark } from './remark';
 import { useAcquaintances } from './use-acquaintances';
 import { useOwnPlans } from './use-own-plans';
 
@@ -92,9 +92,9 @@ function WorkedOut(props: { friend: Person; own: OwnPlanList; days: Span; unsync
   return (
     <>
       <Stretches segments={segments} places={own.places} days={days} />
-      {unsynced && <Remark icon="clock">{t('plans.preview.onceSaved')}</Remark>}
+      {unsynced && <Aside icon="clock" text={t('plans.preview.onceSaved')} />}
       {stays.some(({ plan }) => plan.audience === 'crossing') && (
-        <Remark icon="shuffle">{t('plans.preview.crossingOnly')}</Remark>
+        <Aside icon="shuffle" text={t('plans.preview.crossingOnly')} />
       )}
     </>
   );

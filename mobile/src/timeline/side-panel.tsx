@@ -1,6 +1,7 @@
 import type { GetTogether } from '@timeline/core/timeline/get-togethers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlanDetail, PlanSheet } from '@/plans/plan-detail';
 import { useIsDesktop } from '@/theme/breakpoints';
 import { CrossingList } from './crossing-list';
 import { LeadCard } from './lead-card';
@@ -13,11 +14,15 @@ interface Props {
 }
 
 /** Beside the grid on a desktop: the open plan, or else the coming crossings. Narrower, the plan opens as a sheet. */
-export function SidePanel({ coming, onOpen }: Props): ReactElement | null {
-  if (!useIsDesktop()) return null;
+export function SidePanel({ coming, planId, onOpen, onClose }: Props): ReactElement | null {
+  if (!useIsDesktop()) return planId ? <PlanSheet planId={planId} onClose={onClose} /> : null;
   return (
     <View role="complementary" style={styles.panel}>
-      <CrossingList coming={coming} onOpen={onOpen} header={coming[0] && <LeadCard next={coming[0]} />} />
+      {planId ? (
+        <PlanDetail planId={planId} onClose={onClose} />
+      ) : (
+        <CrossingList coming={coming} onOpen={onOpen} header={coming[0] && <LeadCard next={coming[0]} />} />
+      )}
     </View>
   );
 }

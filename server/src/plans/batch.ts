@@ -9,6 +9,7 @@ import type { Plan, PlanInput } from '@timeline/core/plans/schemas';
 import { notFound, type RefusalBody } from '@timeline/core/refusal';
 import { ALL_TIME } from '@timeline/core/spans';
 import { lockPersonAndFriendships } from '../crossings/locks';
+import { deletedPlans } from '../db/schema';
 import type { Database } from '../db/store';
 import { inTransaction } from '../db/transaction';
 import type { Api } from '../http/api';
@@ -39,6 +40,7 @@ async function applyBatch(
   }
   const fresh = edits.filter(({ planId }, at) => at > (takenUpTo.get(planId) ?? -1));
 
+  const made = new Set<string>();
   const save = (plans: readonly Plan[], input: PlanInput, edit: PlanEdit): Plan[] => {
     const { planId } = edit;
     const has = (id: string): boolean => plans.some((plan) => plan.id === id);
@@ -54,12 +56,23 @@ async function applyBatch(
       returnPlanId: isFree ? wished : randomUUID(),
     });
     checkPlanCount(after.length);
+    for (const { id } of after) if (!stored.has(id)) made.add(id);
     return after;
   };
   const { plans: after, refusals } = withEditsApplied(before, fresh, save, services.now().toISOString());
 
-  const taken = fresh.filter((edit) => !refusals.has(edit));
-  await store(tx, services, before, after, new Map(taken.map(({ planId, input }) => [planId, input?.edit])));
+  // A repeat must find a trace of every edit, even one that changed nothing or a plan that came and went.
+  const taken = new Map(
+    edits.filter((edit) => !refusals.has(edit)).map(({ planId, input }) => [planId, input?.edit]),
+  );
+  const traced = after.map((plan) => (taken.get(plan.id) ? { ...plan } : plan));
+  await store(tx, services, before, traced, taken);
+  const fleeting = [...made].filter((id) => taken.has(id) && !after.some((plan) => plan.id === id));
+  if (fleeting.length > 0)
+    await tx
+      .insert(deletedPlans)
+      .values(fleeting.map((id) => ({ id, ownerId })))
+      .onConflictDoNothing();
   return edits.map((edit) => refusals.get(edit)?.body ?? null);
 }
 

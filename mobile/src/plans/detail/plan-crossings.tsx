@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/section';
 import { useTimeline } from '@/timeline/use-timeline';
+import { Aside } from '@/tips/aside';
 import { useToday } from '@/utils/use-today';
 import { PresenceList } from '../presence-list';
-import { Remark } from '../remark';
 import { useCompany } from '../use-company';
 import { missesByChange } from '../words';
 import type { MyPlan, TheirPlan } from './use-shown-plan';
@@ -35,7 +35,7 @@ export function PlanCrossings({ shown }: { shown: MyPlan | TheirPlan }): ReactEl
       {meetings.length > 0 ? (
         <PresenceList ping people={meetings} span={span} />
       ) : (
-        <Remark icon="users">{t(over ? 'plans.detail.noPastCrossings' : 'plans.detail.noCrossings')}</Remark>
+        <Aside icon="users" text={t(over ? 'plans.detail.noPastCrossings' : 'plans.detail.noCrossings')} />
       )}
       {shown.mine && plan.kind !== 'chapter' && <NearMisses {...shown} />}
     </Section>
@@ -46,9 +46,7 @@ function NearMisses({ own, plan, place }: MyPlan): ReactElement[] {
   const { t } = useTranslation();
   return missesByChange(useCompany(own.plans, plan, place)?.misses ?? []).map(
     ({ field, day, days, names }) => (
-      <Remark key={day} icon="calendar">
-        {t(`plans.company.missed${field}`, { count: days, names })}
-      </Remark>
+      <Aside key={day} icon="calendar" text={t(`plans.company.missed${field}`, { count: days, names })} />
     ),
   );
 }

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
+import { Aside } from '@/tips/aside';
 import { useToday } from '@/utils/use-today';
-import { Remark } from '../remark';
 import { useSharingWords } from '../sharing/use-sharing-words';
 import { arrivalInWords, dotted } from '../words';
 import type { MyPlan, TheirPlan } from './use-shown-plan';
@@ -24,25 +24,11 @@ export function PlanFacts({ shown }: { shown: MyPlan | TheirPlan }): ReactElemen
   const arrival = arrivalInWords(plan);
   return (
     <View style={styles.facts}>
-      <Remark icon="calendar" tone="text">
-        {dates}
-      </Remark>
-      {!!arrival && (
-        <Remark icon="send" tone="text">
-          {arrival}
-        </Remark>
-      )}
-      {!!plan.note && (
-        <Remark icon="message-square" tone="text">
-          {plan.note}
-        </Remark>
-      )}
+      <Aside icon="calendar" tone="text" text={dates} />
+      {!!arrival && <Aside icon="send" tone="text" text={arrival} />}
+      {!!plan.note && <Aside icon="message-square" tone="text" text={plan.note} />}
       {shown.mine && <Audience plan={shown.plan} />}
-      {shown.mine && shown.pending && (
-        <Remark icon="clock" tone="accent">
-          {t('plans.detail.pending')}
-        </Remark>
-      )}
+      {shown.mine && shown.pending && <Aside icon="clock" tone="accent" text={t('plans.detail.pending')} />}
     </View>
   );
 }
@@ -51,7 +37,7 @@ function Audience({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { audience, hidden } = useSharingWords(plan);
   return (
-    <Remark icon="eye">{dotted(audience, hidden && t('plans.sharing.hiddenFrom', { names: hidden }))}</Remark>
+    <Aside icon="eye" text={dotted(audience, hidden && t('plans.sharing.hiddenFrom', { names: hidden }))} />
   );
 }
 

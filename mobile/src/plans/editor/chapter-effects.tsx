@@ -5,8 +5,8 @@ import type { OwnPlanList, Plan } from '@timeline/core/plans/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
+import { Aside } from '@/tips/aside';
 import { useToday } from '@/utils/use-today';
-import { Remark } from '../remark';
 
 interface Props {
   before: readonly Plan[];
@@ -33,15 +33,21 @@ export function ChapterEffects({ before, after, chapter }: Props): ReactElement 
   return (
     <Card>
       {previous && (
-        <Remark icon="log-out" tone="text">
-          {t('plans.chapter.endsHome', facts(previous, previous.endDate!))}
-        </Remark>
+        <Aside
+          icon="log-out"
+          tone="text"
+          text={t('plans.chapter.endsHome', facts(previous, previous.endDate!))}
+        />
       )}
-      <Remark icon="home" tone="text">
-        {next
-          ? t(`plans.chapter.${sequel}`, facts(next, next.startDate))
-          : t('plans.chapter.open', facts(chapter, chapter.startDate))}
-      </Remark>
+      <Aside
+        icon="home"
+        tone="text"
+        text={
+          next
+            ? t(`plans.chapter.${sequel}`, facts(next, next.startDate))
+            : t('plans.chapter.open', facts(chapter, chapter.startDate))
+        }
+      />
     </Card>
   );
 }

@@ -13,8 +13,8 @@ import { Sheet } from '@/components/sheet';
 import { Tappable } from '@/components/tappable';
 import { haptics } from '@/theme/motion';
 import { size, space } from '@/theme/tokens';
+import { Aside } from '@/tips/aside';
 import { PresenceList } from '../presence-list';
-import { Remark } from '../remark';
 import { useCompany } from '../use-company';
 import { missesByChange, peopleInWords } from '../words';
 
@@ -34,7 +34,7 @@ export function CompanyCard({ plans, plan, place, onMove }: Props): ReactElement
   const company = useCompany(plans, plan, place);
   if (!company) return null;
   const { present, misses } = company;
-  if (present.length + misses.length === 0) return <Remark icon="users">{t('plans.company.nobody')}</Remark>;
+  if (present.length + misses.length === 0) return <Aside icon="users" text={t('plans.company.nobody')} />;
 
   const [inCity = [], inCountry = []] = (['city', 'country'] as const).map((level) =>
     present.filter((presence) => presence.level === level).map(({ friend }) => friend),

@@ -9,7 +9,7 @@ import { DayInput } from '@/components/day-input';
 import { Segmented } from '@/components/segmented';
 import { PlaceInput } from '@/places/place-input';
 import { space } from '@/theme/tokens';
-import { Remark } from '../remark';
+import { Aside } from '@/tips/aside';
 
 export function WhereAndWhen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function WhereAndWhen(): ReactElement {
         onChange={kind.onChange}
       />
       {chapter && !(startDate && place.field.value) && (
-        <Remark icon="home">{t('plans.editor.chapterHint')}</Remark>
+        <Aside icon="home" text={t('plans.editor.chapterHint')} />
       )}
       <PlaceInput
         label={t('plans.editor.city')}

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/list-row';
 import { PeoplePicker } from '@/components/people-picker';
 import { Section } from '@/components/section';
 import { haptics } from '@/theme/motion';
-import { Remark } from '../remark';
+import { Aside } from '@/tips/aside';
 import { useAcquaintances } from '../use-acquaintances';
 import { useSharingWords } from './use-sharing-words';
 
@@ -108,8 +108,8 @@ export function AudiencePicker({ value, onChange, country, children }: AudienceP
 
       {(value.audience !== 'all' || !!words.hidden) && (
         <>
-          <Remark icon="info">{t('plans.sharing.blank')}</Remark>
-          {!reachable && <Remark icon="wifi-off">{t('offline.onceSynced')}</Remark>}
+          <Aside icon="info" text={t('plans.sharing.blank')} />
+          {!reachable && <Aside icon="wifi-off" text={t('offline.onceSynced')} />}
         </>
       )}
 
