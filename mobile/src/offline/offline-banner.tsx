@@ -1,7 +1,7 @@
 import { dayInWords } from '@timeline/core/day-words';
 import { dayOnDevice } from '@timeline/core/days';
 import { lastWords } from '@timeline/core/offline/queue';
-import { router } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,7 +47,9 @@ export function OfflineBanner(): ReactElement | null {
   const styles = useLook();
   const offline = !useReachable();
   const synced = useSyncedInWords();
-  const edits = lastWords(useQueue((queue) => queue.edits));
+  const queue = useQueue(({ edits }) => edits);
+  // The page that lists them needs no pointer to itself.
+  const edits = useRoute().name === 'unsent' ? [] : lastWords(queue);
   const waiting = edits.filter(({ state }) => state === 'waiting').length;
   const refused = edits.filter(({ state }) => state === 'refused').length;
   const slow = useLasting(waiting > 0);

@@ -1,6 +1,6 @@
 export const offline = {
   offline: 'Offline',
-  synced: 'last synced {{when}}',
+  synced: 'synced {{when}}',
   waiting_one: '{{count}} change waiting',
   waiting_other: '{{count}} changes waiting',
   refused_one: '{{count}} change was not saved',

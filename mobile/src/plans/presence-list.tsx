@@ -27,11 +27,11 @@ interface Props {
   ping?: boolean;
 }
 
-function daysInWords({ spans, level }: Presence, whole: Span, today: Day): string | false {
+function daysInWords({ spans }: Presence, whole: Span, today: Day): string {
   const count = spans.reduce((sum, span) => sum + spanLength(span), 0);
   if (count > 1 && count === spanLength(whole)) return i18n.t('plans.company.allDays', { count });
   if (count > COUNTED_DAYS) return spansInWords([outerSpan(spans)], today);
-  return dotted(spansInWords(spans, today), level === 'city' && i18n.t('plans.days', { count }));
+  return dotted(spansInWords(spans, today), i18n.t('plans.days', { count }));
 }
 
 export function PresenceList({ people, span, ping }: Props): ReactElement {
@@ -58,10 +58,8 @@ export function PresenceList({ people, span, ping }: Props): ReactElement {
                 </AppText>
               </AppText>
               <AppText size="secondary" tone="secondary">
-                {dotted(
-                  level === 'country' && t('plans.company.elsewhere', { country: friendPlace.country }),
-                  daysInWords(presence, span, today),
-                )}
+                {level === 'country' && `${t('plans.company.elsewhere', { country: friendPlace.country })}\n`}
+                {daysInWords(presence, span, today)}
               </AppText>
             </View>
             {ping && <PingButton friend={friend} />}

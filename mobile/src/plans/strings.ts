@@ -21,16 +21,17 @@ export const plans = {
     saved: { trip: 'Trip saved', chapter: 'Chapter saved', festival: 'Festival saved' },
     queued: 'Saved on this device. It will sync when you are back online.',
     queuedHiding: 'Saved on this device. Hiding takes effect once this is synced.',
+    checkDates: 'These dates cannot be saved. See the note under them.',
     checkForm: 'Check what is marked above, then save again.',
     stale:
       'This plan was changed somewhere else. The form now has those changes and yours. Check it, then save.',
     gone: 'This plan was deleted somewhere else. Saving adds it as a new plan.',
     extras: 'Arrival, flight and note',
-    arrival: 'Arrival time',
+    arrival: 'Arrival time (local)',
     flight: 'Flight number',
     flightExample: 'TP 541',
     note: 'Note',
-    extrasHint: 'Give the local time there. Friends who see the whole plan see these too.',
+    extrasHint: 'Friends who see the whole plan see these too.',
     calendar: 'Find trips in your calendar',
     makeChapter: 'Make it a chapter',
   },
@@ -55,6 +56,7 @@ export const plans = {
   company: {
     there: '{{names}} will be there',
     inCountry: '{{names}} will be elsewhere in {{country}}',
+    alsoInCountry: 'Also in {{country}}: {{names}}',
     nobody: 'No friends there on these days, as far as you can see',
     endDate_one: 'Stay one more day to meet {{names}}',
     endDate_other: 'Stay two more days to meet {{names}}',
@@ -94,8 +96,7 @@ export const plans = {
     nobody: 'Nobody',
     switched: 'You hide all your trips from them',
     groupMember: 'In one of your groups',
-    blank:
-      'Anyone left out sees a blank in your row on these days. They are not told why, but may notice the gap.',
+    blank: 'Anyone left out sees a blank in your row for these days, and is not told why.',
   },
 
   preview: {

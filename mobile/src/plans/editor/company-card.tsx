@@ -42,7 +42,10 @@ export function CompanyCard({ plans, plan, place, onMove }: Props): ReactElement
   const [title, subtitle] = [
     inCity.length > 0 && t('plans.company.there', { names: peopleInWords(inCity) }),
     inCountry.length > 0 &&
-      t('plans.company.inCountry', { names: peopleInWords(inCountry), country: place.country }),
+      t(inCity.length > 0 ? 'plans.company.alsoInCountry' : 'plans.company.inCountry', {
+        names: peopleInWords(inCountry),
+        country: place.country,
+      }),
   ].filter((line) => line !== false);
 
   return (

@@ -3,8 +3,8 @@ import { type Draft, inputOfDraft } from '@timeline/core/plans/draft';
 import { outlookOf } from '@timeline/core/plans/outlook';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { type Span, spanOf } from '@timeline/core/spans';
-import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/auth/profile';
 import { Button } from '@/components/button';
@@ -21,11 +21,17 @@ import { PreviewRow } from './preview-row';
 const NO_TEXT = { note: '', arrivalTime: '', flightNumber: '' };
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 
-/** Everything that follows from the city, dates and audience. It does not watch the typed fields. */
-export function DraftInsights({ own, basis }: { own: OwnPlanList | undefined; basis: Basis }): ReactElement {
+interface Props extends Pick<UseFormReturn<Draft>, 'control' | 'setValue' | 'trigger'> {
+  own: OwnPlanList | undefined;
+  basis: Basis;
+}
+
+/** Everything that follows from the city, dates and audience. No keystroke renders it again. */
+export const DraftInsights = memo(Insights);
+
+function Insights({ own, basis, control, setValue, trigger }: Props): ReactElement {
   const { t } = useTranslation();
   const { id: ownerId } = useProfile();
-  const { control, setValue } = useFormContext<Draft>();
   const [kind, place, startDate, endDate, sharing] = useWatch({
     control,
     name: ['kind', 'place', 'startDate', 'endDate', 'sharing'],
@@ -71,7 +77,7 @@ export function DraftInsights({ own, basis }: { own: OwnPlanList | undefined; ba
         >
           {after && plan && <PreviewRow own={after} plan={plan} />}
         </AudienceRow>
-        <Extras />
+        <Extras control={control} trigger={trigger} />
       </Card>
     </>
   );

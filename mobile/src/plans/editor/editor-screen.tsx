@@ -38,7 +38,7 @@ export function EditorScreen(): ReactElement {
 
   // Fixed once: data that arrives later must not change what is being typed.
   const [opening, setOpening] = useState<Opening>();
-  if (opening) return <PlanForm opening={opening} own={own} />;
+  if (opening) return <PlanForm opening={opening} own={own.data} />;
   const missing = editing && !own.data?.plans.some(({ id }) => id === params.id);
   if (own.data && !missing && !place.isLoading)
     setOpening(openingOf(own.data, queue, params, place.data ?? null));

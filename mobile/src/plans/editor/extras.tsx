@@ -1,65 +1,86 @@
 import { LIMITS } from '@timeline/core/limits';
+import { arrivalTimeSchema, flightNumberSchema } from '@timeline/core/plans/arrival';
 import type { Draft } from '@timeline/core/plans/draft';
 import { type ReactElement, useState } from 'react';
-import { useController, useFormContext, useFormState } from 'react-hook-form';
+import { type Control, useController, type UseFormTrigger, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
 import { FormInput } from '@/components/form-input';
-import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
 import { TimeInput } from '@/components/time-input';
 import { space } from '@/theme/tokens';
+import { arrivalInWords, dotted } from '../words';
 
 const FIELDS = ['arrivalTime', 'flightNumber', 'note'] as const;
 
-/** The typed fields, folded away until they are wanted. */
-export function Extras(): ReactElement {
+interface Props {
+  control: Control<Draft>;
+  trigger: UseFormTrigger<Draft>;
+}
+
+/** The typed fields, in a sheet behind one row. */
+export function Extras({ control, trigger }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues } = useFormContext<Draft>();
-  const { errors } = useFormState({ control, name: FIELDS });
-  const [open, setOpen] = useState(() => getValues(FIELDS).some(Boolean));
-  if (!open && FIELDS.some((name) => errors[name])) setOpen(true);
+  const [open, setOpen] = useState(false);
+  async function finish(): Promise<void> {
+    if (await trigger(FIELDS)) setOpen(false);
+  }
   return (
     <>
-      <ListRow
-        icon="send"
-        title={t('plans.editor.extras')}
-        aria-expanded={open}
-        mark={<Icon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />}
-        onPress={() => setOpen(!open)}
-      />
-      {open && (
-        <View style={styles.fields}>
-          <View style={styles.pair}>
-            <ArrivalTime />
-            <FormInput
-              control={control}
-              name="flightNumber"
-              label={t('plans.editor.flight')}
-              placeholder={t('plans.editor.flightExample')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              autoComplete="off"
-              style={styles.half}
-            />
-          </View>
+      <Summary control={control} onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={t('plans.editor.extras')}>
+        <View style={styles.pair}>
+          <ArrivalTime control={control} />
           <FormInput
             control={control}
-            name="note"
-            label={t('plans.editor.note')}
-            hint={t('plans.editor.extrasHint')}
-            limit={LIMITS.planNote}
-            multiline
+            name="flightNumber"
+            label={t('plans.editor.flight')}
+            placeholder={t('plans.editor.flightExample')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            style={styles.half}
           />
         </View>
-      )}
+        <FormInput
+          control={control}
+          name="note"
+          label={t('plans.editor.note')}
+          hint={t('plans.editor.extrasHint')}
+          limit={LIMITS.planNote}
+          multiline
+        />
+        <Button label={t('common.done')} onPress={() => void finish()} />
+      </Sheet>
     </>
   );
 }
 
-function ArrivalTime(): ReactElement {
+function Summary({ control, onPress }: Pick<Props, 'control'> & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController<Draft, 'arrivalTime'>({ name: 'arrivalTime' });
+  const [time, flight, note] = useWatch({ control, name: FIELDS });
+  const { errors } = useFormState({ control, name: FIELDS });
+  const error = FIELDS.map((name) => errors[name]?.message).find(Boolean);
+  const arrival = arrivalInWords({
+    arrivalTime: arrivalTimeSchema.safeParse(time).data ?? null,
+    flightNumber: flightNumberSchema.safeParse(flight).data ?? null,
+  });
+  return (
+    <ListRow
+      icon={error ? 'alert-circle' : 'send'}
+      destructive={!!error}
+      title={t('plans.editor.extras')}
+      subtitle={error ?? dotted(arrival, note.trim())}
+      onPress={onPress}
+    />
+  );
+}
+
+function ArrivalTime({ control }: Pick<Props, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'arrivalTime' });
   return (
     <TimeInput
       label={t('plans.editor.arrival')}
@@ -71,8 +92,4 @@ function ArrivalTime(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { gap: space.l, padding: space.l, paddingTop: 0 },
-  pair: { flexDirection: 'row', gap: space.m },
-  half: { flex: 1 },
-});
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.m }, half: { flex: 1 } });

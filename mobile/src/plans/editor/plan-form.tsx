@@ -1,59 +1,54 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Draft, draftSchema, type FinishedDraft } from '@timeline/core/plans/draft';
-import { Refusal } from '@timeline/core/refusal';
+import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormPage } from '@/components/form-page';
-import type { OwnPlans } from '../use-own-plans';
 import { DraftInsights } from './draft-insights';
 import type { Opening } from './opening';
 import { useSaving } from './use-saving';
 import { WhereAndWhen } from './where-and-when';
 
-export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlans }): ReactElement {
+export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlanList | undefined }): ReactElement {
   const { t } = useTranslation();
   const form = useForm<Draft>({
     defaultValues: opening.values,
     resolver: zodResolver(draftSchema),
     mode: 'onTouched',
   });
-  const { control } = form;
+  const { control, setValue, trigger } = form;
   const { isDirty, isValid, submitCount } = useFormState({ control });
   const [kind, place] = useWatch({ control, name: ['kind', 'place'] });
   const { basis, save, busy, error, canRetry } = useSaving(opening, (values) =>
     form.reset(values, { keepDefaultValues: true }),
   );
-  // A refusal about the dates is shown beside them, with its fix, for as long as it holds.
-  const aboutDates = error instanceof Refusal && !!error.body.field?.endsWith('Date');
 
   return (
-    <FormProvider {...form}>
-      <FormPage
-        title={t(basis.seen ? 'plans.editor.editTitle' : 'plans.editor.newTitle')}
-        dirty={isDirty}
-        error={submitCount > 0 && !isValid ? t('plans.editor.checkForm') : !aboutDates && error}
-        footer={
-          <Button
-            label={canRetry ? t('common.retry') : t(`plans.editor.save.${kind}`)}
-            busy={busy}
-            onPress={() => void form.handleSubmit((draft) => save(draft as FinishedDraft))()}
-          />
-        }
-      >
-        <WhereAndWhen />
-        <DraftInsights own={own.data} basis={basis} />
-        {!place && (
-          <Button
-            kind="text"
-            icon="calendar"
-            label={t('plans.editor.calendar')}
-            onPress={() => router.push('/calendar')}
-          />
-        )}
-      </FormPage>
-    </FormProvider>
+    <FormPage
+      title={t(basis.seen ? 'plans.editor.editTitle' : 'plans.editor.newTitle')}
+      dirty={isDirty}
+      error={submitCount > 0 && !isValid ? t('plans.editor.checkForm') : error}
+      footer={
+        <Button
+          label={canRetry ? t('common.retry') : t(`plans.editor.save.${kind}`)}
+          busy={busy}
+          onPress={() => void form.handleSubmit((draft) => save(draft as FinishedDraft))()}
+        />
+      }
+    >
+      <WhereAndWhen control={control} />
+      <DraftInsights own={own} {...{ basis, control, setValue, trigger }} />
+      {!place && (
+        <Button
+          kind="text"
+          icon="calendar"
+          label={t('plans.editor.calendar')}
+          onPress={() => router.push('/calendar')}
+        />
+      )}
+    </FormPage>
   );
 }

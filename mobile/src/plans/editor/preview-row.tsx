@@ -1,28 +1,25 @@
-import { addDays } from '@timeline/core/days';
 import type { OwnPlanList, Plan } from '@timeline/core/plans/schemas';
-import { widened } from '@timeline/core/timeline/ranges';
+import { outerSpan } from '@timeline/core/spans';
+import { openingRange, widened } from '@timeline/core/timeline/ranges';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/list-row';
 import { PeoplePicker } from '@/components/people-picker';
+import { useToday } from '@/utils/use-today';
 import { SeeAsFriend } from '../see-as-friend';
 import { useAcquaintances } from '../use-acquaintances';
 
 const DAYS_AROUND = 14;
-const DAYS_OF_OPEN_CHAPTER = 90;
 
-/** Shows the days around an unsaved plan as a chosen friend would get them. */
+/** Shows the row from shortly before an unsaved plan, as a chosen friend would get them. */
 export function PreviewRow({ own, plan }: { own: OwnPlanList; plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { friends } = useAcquaintances();
   const [choosing, setChoosing] = useState(false);
   const [friendId, setFriendId] = useState<string>();
   const friend = friends.find(({ id }) => id === friendId);
-  const { startDate } = plan;
-  const days = widened(
-    { startDate, endDate: plan.endDate ?? addDays(startDate, DAYS_OF_OPEN_CHAPTER) },
-    DAYS_AROUND,
-  );
+  const around = widened({ startDate: plan.startDate, endDate: plan.endDate ?? plan.startDate }, DAYS_AROUND);
+  const days = outerSpan([around, { ...openingRange(useToday()), startDate: around.startDate }]);
   return (
     <>
       <ListRow icon="eye" title={t('plans.preview.open')} onPress={() => setChoosing(true)} />

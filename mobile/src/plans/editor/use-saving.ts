@@ -62,17 +62,24 @@ export function useSaving(opening: Opening, show: (values: Draft) => void): Savi
     await offerWithdrawal(draft);
     if (useReachable.getState()) toast.done(t(`plans.editor.saved.${draft.kind}`));
     else toast.info(t(change.exclusions ? 'plans.editor.queuedHiding' : 'plans.editor.queued'));
-    leaveForm();
   }
 
-  async function sendOrMerge(draft: FinishedDraft): Promise<void> {
+  /** Resolves to whether it was saved. */
+  async function sendOrMend(draft: FinishedDraft): Promise<boolean> {
     try {
       await send(draft);
+      return true;
     } catch (error) {
+      if (!isFinal(error)) throw error;
       // The server may know of a plan that this device does not, such as the trip in the way.
-      if (isFinal(error) && useReachable.getState())
+      if (useReachable.getState())
         await queryClient.refetchQueries({ queryKey: queryKeys.plans, exact: true });
-      if (!isFinal(error) || !['stale_edit', 'not_found'].includes(error.body.code)) throw error;
+      if (error.body.field?.endsWith('Date')) {
+        // The form shows it beside the dates, with its fix, which may be scrolled out of view.
+        toast.error(t('plans.editor.checkDates'));
+        return false;
+      }
+      if (!['stale_edit', 'not_found'].includes(error.body.code)) throw error;
       const merged = reopened(
         ownNow(),
         useQueue.getState().edits,
@@ -83,13 +90,16 @@ export function useSaving(opening: Opening, show: (values: Draft) => void): Savi
       attempts.current = 0;
       setOpening(merged);
       show(merged.values);
+      return false;
     }
   }
 
-  const { mutate, isPending, error } = useMutation({ mutationFn: sendOrMerge });
+  const { mutate, isPending, error } = useMutation({ mutationFn: sendOrMend });
+  // Given to the call, so that it does not run if the form has been closed meanwhile.
+  const save = (draft: FinishedDraft): void => mutate(draft, { onSuccess: (saved) => saved && leaveForm() });
   return {
     basis,
-    save: mutate,
+    save,
     busy: isPending,
     error: error ?? message,
     canRetry: !!error && !isFinal(error),

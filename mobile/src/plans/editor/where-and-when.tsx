@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '@timeline/core/days';
 import type { Draft } from '@timeline/core/plans/draft';
 import { planKindSchema } from '@timeline/core/plans/schemas';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayInput } from '@/components/day-input';
@@ -11,12 +11,12 @@ import { PlaceInput } from '@/places/place-input';
 import { space } from '@/theme/tokens';
 import { Aside } from '@/tips/aside';
 
-export function WhereAndWhen(): ReactElement {
+export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactElement {
   const { t } = useTranslation();
-  const kind = useController<Draft, 'kind'>({ name: 'kind' }).field;
-  const place = useController<Draft, 'place'>({ name: 'place' });
-  const start = useController<Draft, 'startDate'>({ name: 'startDate' });
-  const end = useController<Draft, 'endDate'>({ name: 'endDate' });
+  const kind = useController({ control, name: 'kind' }).field;
+  const place = useController({ control, name: 'place' });
+  const start = useController({ control, name: 'startDate' });
+  const end = useController({ control, name: 'endDate' });
   const [startDate, endDate] = [start.field.value, end.field.value];
   const chapter = kind.value === 'chapter';
 
