@@ -1,7 +1,7 @@
 export const plans = {
   kinds: { trip: 'Trip', chapter: 'Chapter', festival: 'Festival' },
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
+  days_one: '{{count}}\u00a0day',
+  days_other: '{{count}}\u00a0days',
   and: '{{first}} and {{last}}',
   others_one: '{{count}} other',
   others_other: '{{count}} others',
@@ -91,8 +91,6 @@ export const plans = {
     groups: 'Groups',
     hideFrom: 'Hide from',
     hiddenFrom: 'Hidden from {{names}}',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
     nobody: 'Nobody',
     switched: 'You hide all your trips from them',
     groupMember: 'In one of your groups',
