@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { dayFromNumber } from '@timeline/core/days';
+import { signOut } from '@/auth/sign-out';
 import { answerConfirm, openApp, press } from '@/testing/app';
 import { network } from '@/testing/network';
 import { befriend, person } from '@/testing/people';
 import { readFiles, toText, writeFile } from './cache-files';
+import { queueEdit } from './edits';
 import { keysUnder, queuePrefix } from './storage';
 import sample from './testing/queue-format-1.json';
 
@@ -40,6 +42,22 @@ test('a queue stored in format 1 is sent, and its draft can still be discarded',
   await press('Discard');
   await answerConfirm('Discard');
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
+test('signing out warns of unsent edits, then leaves neither them nor the cache', async () => {
+  const [ana, ben] = [await person(), await person({ name: 'Ben' })];
+  await openApp(ana, '/unsent');
+  await waitFor(async () => expect(await keysUnder('cache:')).not.toEqual([]));
+  network.offline = true;
+  await queueEdit({ kind: 'hide', personId: ben.id, name: 'Ben', on: true });
+
+  const [, question] = await Promise.all([signOut(), answerConfirm('Stay signed in')]);
+  expect(question.title).toBe('Sign out and lose 1 change?');
+  expect(await screen.findByText('Hide your trips from Ben')).toBeOnTheScreen();
+
+  await Promise.all([signOut(), answerConfirm('Sign out')]);
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  await waitFor(async () => expect([await keysUnder('cache:'), await keysUnder('queue:')]).toEqual([[], []]));
 });
 
 test('two years of 500 friends fit Android’s entries and come back whole', async () => {
