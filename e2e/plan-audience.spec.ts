@@ -35,6 +35,7 @@ test('hiding a trip drops the promise of meeting, and the preview is the friendâ
     new RegExp(`^Nothing shown.*${inWords(4)}`),
     /^Home in KÃ¶ln/,
   ]);
+  await expectAccessible(page);
   await view.getByRole('button', { name: 'Close' }).click();
   await closeAudience(page);
   await expect(page.getByText('Ben will be there')).toBeHidden();
@@ -43,6 +44,10 @@ test('hiding a trip drops the promise of meeting, and the preview is the friendâ
   const { rows } = await ben.get(`/timeline?from=${day(-1)}&to=${day(5)}`);
   expect(rows[1].segments).toMatchObject([days(-1, -1), days(5, 5)]);
   expect(await crossingAlertsOf(ben)).toEqual([]);
+
+  await page.goto(`/friends/${ben.id}`);
+  await button(page, 'See my row as this friend does').click();
+  await expect(view.getByRole('listitem')).toHaveText([/^Home in KÃ¶ln/, /^Nothing shown/, /^Home in KÃ¶ln/]);
 });
 
 test('someone under the hide switch is already excluded, and can be let in for one plan', async ({

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import { themed } from '@/theme/themed';
 import { corner, size, space } from '@/theme/tokens';
 import { ToastHost } from './toast';
@@ -11,8 +12,21 @@ interface Props {
   children: ReactNode;
 }
 
+const useOpenIds = create<string[]>(() => []);
+
+/** React Native for Web takes the dialog role from a covered modal but leaves it in the accessibility tree. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOpenIds.setState((ids) => [...ids, id], true);
+    return () => useOpenIds.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useOpenIds((ids) => Platform.OS === 'web' && ids.slice(0, -1).includes(id));
+}
+
 /** A layer above everything, which holds the keyboard's and screen reader's focus. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
+  const covered = useIsCovered();
   return (
     <Modal
       transparent
@@ -20,6 +34,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={covered || undefined}
       onRequestClose={onClose}
     >
       {children}
