@@ -71,6 +71,8 @@ export function CodeStep({ email, resend, onBack }: Props): ReactElement {
         textContentType="oneTimeCode"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         rootStyle={styles.cells}
+        // The real input lies over the cells. Only phones need it faintly drawn to take a touch.
+        textInputStyle={Platform.OS === 'web' && styles.unseen}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             aria-hidden
@@ -101,6 +103,7 @@ export function CodeStep({ email, resend, onBack }: Props): ReactElement {
 
 const useLook = themed((colours) => ({
   cells: { gap: space.s },
+  unseen: { opacity: 0 },
   cell: {
     flex: 1,
     height: 60,

@@ -8,18 +8,18 @@ import { themed } from '@/theme/themed';
 import { corner, SHEET_MS, space } from '@/theme/tokens';
 import { Outside, Overlay } from './overlay';
 
-interface Props {
+export interface PanelProps {
   label: string;
   onClose: () => void;
   scroll: boolean;
-  header: (close: () => void) => ReactNode;
+  header: ReactNode;
   children: ReactNode;
 }
 
 const FULL_HEIGHT = ['100%'];
 
 /** The narrow-screen form of `Sheet`. */
-export default function BottomPanel({ label, onClose, scroll, header, children }: Props): ReactElement {
+export default function BottomPanel({ label, onClose, scroll, header, children }: PanelProps): ReactElement {
   const styles = useLook();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -61,12 +61,12 @@ export default function BottomPanel({ label, onClose, scroll, header, children }
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingBottom: insets.bottom }}
               >
-                {header(onClose)}
+                {header}
                 {children}
               </BottomSheetScrollView>
             ) : (
               <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
-                {header(onClose)}
+                {header}
                 {children}
               </View>
             )}

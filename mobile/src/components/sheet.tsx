@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/theme/breakpoints';
 import { space } from '@/theme/tokens';
 import { BottomPanel } from './bottom-panel-loader';
-import { Dialog } from './overlay';
+import { DialogPanel } from './dialog-panel';
 import { PageHeader } from './page-header';
 import { RoundButton } from './round-button';
 
@@ -35,7 +35,7 @@ export function Sheet({
   const focused = useIsFocused();
   if (!open || !focused) return null;
 
-  const header = (close: () => void): ReactElement => (
+  const header = (
     <PageHeader
       title={title}
       subtitle={subtitle}
@@ -43,23 +43,18 @@ export function Sheet({
       actions={
         <>
           {actions}
-          <RoundButton icon="x" label={t('common.close')} onPress={close} />
+          <RoundButton icon="x" label={t('common.close')} onPress={onClose} />
         </>
       }
     />
   );
-  const body = <View style={scroll ? styles.padded : styles.fill}>{children}</View>;
+  const Panel = wide ? DialogPanel : BottomPanel;
 
-  return wide ? (
-    <Dialog label={title} onClose={onClose} tall={!scroll}>
-      {header(onClose)}
-      {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
-    </Dialog>
-  ) : (
+  return (
     <Suspense>
-      <BottomPanel label={title} onClose={onClose} scroll={scroll} header={header}>
-        {body}
-      </BottomPanel>
+      <Panel label={title} onClose={onClose} scroll={scroll} header={header}>
+        <View style={scroll ? styles.padded : styles.fill}>{children}</View>
+      </Panel>
     </Suspense>
   );
 }

@@ -11,6 +11,7 @@ import { QueryView } from '@/components/query-view';
 import { ViewableAvatar } from '@/photos/photo-viewer';
 import { PingButton } from '@/pings/ping-button';
 import { space } from '@/theme/tokens';
+import { FriendTips } from '@/tips/friend-tips';
 import { FriendPlans } from './friend-plans';
 import { FriendPrivacy } from './friend-privacy';
 import { useFriends } from './use-friends';
@@ -28,6 +29,7 @@ export function ProfileScreen(): ReactElement {
             <>
               <Introduction friend={friend} />
               <FriendPlans friendId={id} />
+              <FriendTips person={friend} />
               <FriendPrivacy friend={friend} hidden={hiddenIds.includes(id)} />
             </>
           ) : (

@@ -19,7 +19,7 @@ export const friends = {
   noMatch: 'Nobody matches. Check the spelling.',
   none: {
     title: 'No friends yet',
-    message: 'Add someone by their handle or send your link. Nothing is shared until you both agree.',
+    message: 'Add someone by their handle or send your link. No plans are shared until you both agree.',
   },
   incoming: 'Requests',
   outgoing: 'Waiting for an answer',
@@ -53,8 +53,7 @@ export const friends = {
     now: 'There now',
     privacy: 'Privacy',
     hide: 'Hide my trips from this person',
-    hideHint: 'They see none of your plans, not even your home, and are not told.',
-    theirView: 'See my row as this friend does',
+    hideHint: 'Hides your home too, and any plan you do not show them by name. They are not told.',
   },
   remove: {
     action: 'Remove friend',

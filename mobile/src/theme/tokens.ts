@@ -24,7 +24,7 @@ const light = {
   redLabel: '#FFFFFF',
   redTint: '#F9E7E4',
   scrim: 'rgba(14, 16, 20, 0.42)',
-  frost: 'rgba(255, 255, 255, 0.9)',
+  frost: 'rgba(255, 255, 255, 0.97)',
   /** `boxShadow` values, for cards and for floating things. */
   lift: '0 1px 2px rgba(23, 25, 30, 0.04), 0 5px 14px rgba(23, 25, 30, 0.06)',
   float: '0 2px 6px rgba(23, 25, 30, 0.12), 0 10px 28px rgba(23, 25, 30, 0.2)',
@@ -52,7 +52,7 @@ const dark: Colours = {
   redLabel: '#1C0F0D',
   redTint: '#35211F',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  frost: 'rgba(44, 49, 56, 0.92)',
+  frost: 'rgba(44, 49, 56, 0.98)',
   lift: '0 1px 2px rgba(0, 0, 0, 0.3), 0 5px 14px rgba(0, 0, 0, 0.18)',
   float: '0 2px 6px rgba(0, 0, 0, 0.4), 0 10px 28px rgba(0, 0, 0, 0.5)',
 };

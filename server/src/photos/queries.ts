@@ -27,7 +27,7 @@ export async function photoSeenBy(
   viewerId: string,
   personId: string,
   size: keyof Pictures,
-): Promise<Buffer> {
+): Promise<Uint8Array> {
   const [photo] = await db
     .select({ bytes: photos[size] })
     .from(photos)

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const newHandle = () => `n${randomUUID().slice(0, 8)}`;
+
+async function askForCode(page, server, email) {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  return server.codeFor(email);
+}
+
+async function fillInProfile(page, handle) {
+  await page.getByLabel('Your name').fill('Inês Faria');
+  await page.getByLabel('Handle').fill(handle);
+  await page.getByRole('button', { name: 'Home city' }).click();
+  await page.getByRole('textbox', { name: 'Search for a city' }).pressSequentially('Koeln');
+  await page.getByRole('button', { name: /^Köln/ }).first().click();
+}
+
+test('a newcomer finds Köln as "Koeln", and the timeline shows one row with its home band', async ({
+  visit,
+  server,
+}) => {
+  const handle = newHandle();
+  const page = await visit(null);
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expectAccessible(page);
+  const code = await askForCode(page, server, `${handle}@example.com`);
+
+  await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText('not the code we sent');
+  await expectAccessible(page);
+  await page.getByLabel('Sign-in code').fill(code);
+
+  await fillInProfile(page, handle);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Open my timeline' }).click();
+  await expect(page.getByTestId('own-row')).toContainText('Köln');
+  await expect(page.getByTestId('home')).toHaveCount(1);
+  await expect(page.getByTestId('row')).toHaveCount(0);
+});
+
+test('a session that the server has ended signs out', async ({ person, visit }) => {
+  const ana = await person();
+  const page = await visit(ana);
+  await expect(page.getByTestId('own-row')).toBeVisible();
+  await ana.post('/auth/sign-out');
+  await page.reload();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+});
+
+test('an invite link opened signed out survives a reload, sign-in and onboarding', async ({
+  person,
+  visit,
+  server,
+}) => {
+  const [ben, handle] = [await person({ name: 'Ben' }), newHandle()];
+  const page = await visit(null, new URL((await ben.get('/me')).inviteUrl).pathname);
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
+  const code = await askForCode(page, server, `${handle}@example.com`);
+  await page.getByLabel('Sign-in code').fill(code);
+  await fillInProfile(page, handle);
+  await page.getByRole('button', { name: 'Open my timeline' }).click();
+
+  await expect(page.getByText(`@${ben.handle} invited you`)).toBeVisible();
+  expect((await ben.get('/friends')).incoming).toEqual([]);
+  await page.getByRole('button', { name: 'Send friend request' }).click();
+  await expect(page.getByText('Waiting for an answer')).toBeVisible();
+  expect(await ben.get('/friends')).toMatchObject({ friends: [], incoming: [{ handle }] });
+});
