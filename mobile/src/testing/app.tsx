@@ -14,8 +14,10 @@ export async function openApp(person: { token: string } | null, path = '/') {
   return render(<ExpoRoot context={routes} location={path} />);
 }
 
-export const press = async (name: string | RegExp, role = 'button') =>
+/** Does not wait for the handler, which may itself be waiting for `answerConfirm`. */
+export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 
 export const type = async (label: string | RegExp, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
