@@ -7,7 +7,7 @@ export const festivals = {
     going: { title: 'None picked yet', message: 'Tap “Might go” on a festival to let your friends know.' },
     hidden: { title: 'Nothing is hidden', message: 'Festivals that you hide wait here.' },
   },
-  explanation: 'Friends see what you might go to. It puts nothing on your timeline.',
+  explanation: '“Might go” is seen by your friends and adds nothing to your timeline.',
   usualDates: 'usual dates',
   checkDates: 'Usual dates follow each festival’s calendar rule. Check with the organisers before you book.',
   mightGo: 'Might go',

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/list-row';
 import { ViewableAvatar } from '@/photos/photo-viewer';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 interface Props {
   person: Person & { handle?: string };
@@ -26,6 +26,6 @@ export function PersonRow({ person, ...row }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
+  row: { minHeight: size.tap + space.xl, flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
   rest: { flex: 1, marginLeft: -space.xs },
 });

@@ -2,6 +2,7 @@ import type { Proposal } from '@timeline/core/proposals/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { answer, api } from '@/api/client';
 import { useProfile } from '@/auth/profile';
 import { AppText } from '@/components/app-text';
@@ -10,6 +11,8 @@ import { confirm } from '@/components/confirm';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { OpenGroupsButton } from '@/groups/open-groups-button';
+import { space } from '@/theme/tokens';
 import { BestDates } from './best-dates';
 import { OwnDays } from './own-days';
 import { TripPeople } from './trip-people';
@@ -40,11 +43,7 @@ export function ProposalScreen(): ReactElement {
           if (proposal.status === 'confirmed') return <ConfirmedTrip proposal={proposal} />;
           return (
             <Notice icon="slash" title={t('groupTrips.cancel.done')}>
-              <Button
-                kind="outlined"
-                label={t('groups.join.toGroups')}
-                onPress={() => router.dismissTo('/groups')}
-              />
+              <OpenGroupsButton />
             </Notice>
           );
         }}
@@ -105,29 +104,38 @@ function ConfirmedTrip({ proposal }: { proposal: Proposal }): ReactElement {
             {t('groupTrips.confirmed.declined')}
           </AppText>
         )}
-        {mine.planId ? (
-          <Button
-            kind="outlined"
-            label={t('groupTrips.confirmed.open')}
-            onPress={() => router.dismissTo(`/?plan=${mine.planId}`)}
-          />
-        ) : (
-          <Button
-            label={t('groupTrips.confirmed.accept')}
-            onPress={() => router.push(`/group-trips/${id}/accept`)}
-          />
-        )}
-        {!mine.planId && !mine.declined && (
-          <Button
-            small
-            kind="text"
-            label={t('groupTrips.confirmed.decline')}
-            busy={decline.isPending}
-            onPress={() => decline.mutate()}
-          />
-        )}
+        <View style={styles.answers}>
+          {!mine.planId && !mine.declined && (
+            <Button
+              kind="outlined"
+              label={t('groupTrips.confirmed.decline')}
+              busy={decline.isPending}
+              onPress={() => decline.mutate()}
+              style={styles.answer}
+            />
+          )}
+          {mine.planId ? (
+            <Button
+              kind="outlined"
+              label={t('groupTrips.confirmed.open')}
+              onPress={() => router.dismissTo(`/?plan=${mine.planId}`)}
+              style={styles.answer}
+            />
+          ) : (
+            <Button
+              label={t('groupTrips.confirmed.accept')}
+              onPress={() => router.push(`/group-trips/${id}/accept`)}
+              style={styles.answer}
+            />
+          )}
+        </View>
       </TripSummary>
       <TripPeople proposal={proposal} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: space.m, marginTop: space.s },
+  answer: { flex: 1 },
+});

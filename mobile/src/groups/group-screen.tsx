@@ -7,7 +7,6 @@ import { answer, api } from '@/api/client';
 import { errorMessage } from '@/api/errors';
 import { queryKeys } from '@/api/query-keys';
 import { useProfile } from '@/auth/profile';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
@@ -19,6 +18,7 @@ import { useFriends } from '@/friends/use-friends';
 import { shareLink } from '@/utils/share-link';
 import { GroupEndings } from './group-endings';
 import { MemberSheet } from './member-sheet';
+import { OpenGroupsButton } from './open-groups-button';
 import { RequestRow } from './request-row';
 import { aboutGroup, useGroups } from './use-groups';
 
@@ -40,11 +40,7 @@ export function GroupScreen(): ReactElement {
           if (query.isFetching) return <Spinner />;
           return (
             <Notice icon="slash" title={t('groups.page.gone')}>
-              <Button
-                kind="outlined"
-                label={t('groups.join.toGroups')}
-                onPress={() => router.dismissTo('/groups')}
-              />
+              <OpenGroupsButton />
             </Notice>
           );
         }}

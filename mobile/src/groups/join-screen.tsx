@@ -12,6 +12,7 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { OpenGroupsButton } from './open-groups-button';
 import { SharingNote } from './sharing-note';
 import { useGroupChange } from './use-groups';
 
@@ -53,11 +54,7 @@ function Standing({ code, group: { id, name, status } }: { code: string; group: 
         title={t('groups.join.pending', { name })}
         message={t('groups.join.pendingMessage')}
       >
-        <Button
-          kind="outlined"
-          label={t('groups.join.toGroups')}
-          onPress={() => router.dismissTo('/groups')}
-        />
+        <OpenGroupsButton />
       </Notice>
     );
   return (

@@ -1,5 +1,6 @@
 export const groups = {
   title: 'Groups',
+  open: 'Open Groups',
   yours: 'Your groups',
   none: 'A group gives a club, a class or a family one shared timeline. Create one, or open a link that someone sent you.',
   new: 'New group',
@@ -16,7 +17,8 @@ export const groups = {
   sharing: {
     title: 'What members will see',
     plans: 'Your name and photo, and the city and dates of every plan for “All friends”, your home included.',
-    never: 'Unless you are friends: no notes, flights, crossings, tips or birthday, and no other plans.',
+    never:
+      'Members who are not your friends see nothing else: no notes, flights, crossings, tips or birthday.',
     friendship: 'A group makes nobody your friend, and you can hide your trips from any member.',
   },
   page: {
@@ -69,6 +71,5 @@ export const groups = {
     pending: 'You have asked to join {{name}}',
     pendingMessage: 'Its timeline appears once an admin lets you in.',
     member: 'You are in {{name}}',
-    toGroups: 'Open Groups',
   },
 } as const;

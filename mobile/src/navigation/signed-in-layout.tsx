@@ -12,7 +12,7 @@ import { AccountServices } from './account-services';
 import { SideRail } from './tabs-layout';
 
 /** Routes with these names are forms: they rise from the bottom, and leave the page visible behind a dialog. */
-const FORM_ROUTE = /\/(new|edit|paste)$|\/edit-[\w-]+$/;
+const FORM_ROUTE = /\/(new|edit|accept|paste)$|\/edit-[\w-]+$/;
 
 export function SignedInLayout(): ReactElement {
   const account = useAccount();

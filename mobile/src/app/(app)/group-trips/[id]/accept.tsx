@@ -1,0 +1,1 @@
+export { AcceptScreen as default } from '@/group-trips/accept-screen';
