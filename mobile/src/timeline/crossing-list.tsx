@@ -37,22 +37,19 @@ export function CrossingList({ coming, onOpen, header, padding }: Props): ReactE
         ? together.place.name
         : t('timeline.crossings.sameCountry', { country: together.place.country }),
     detail: spanInWords(together, today),
-    items: together.meetings.map((meeting) => ({
-      meeting,
-      planId: together.atHome ? meeting.friendPlanId : together.planId,
-    })),
+    items: together.meetings.map((meeting) => ({ meeting, together })),
   }));
-  const row = ({ meeting, planId }: { meeting: Meeting; planId: string }): ReactElement => (
+  const row = ({ meeting, together }: { meeting: Meeting; together: GetTogether }): ReactElement => (
     <ListRow
       title={meeting.friend.displayName}
-      subtitle={meetingInWords(meeting, today)}
+      subtitle={meetingInWords(meeting, together, today)}
       leading={<Avatar person={meeting.friend} size={36} />}
       mark={
         <View aria-hidden style={styles.badge}>
-          <CrossingBadge level={meeting.level} count={1} left={0} top={0} colours={colours} />
+          <CrossingBadge level={meeting.level} count={1} colours={colours} />
         </View>
       }
-      onPress={() => onOpen(planId)}
+      onPress={() => onOpen(together.atHome ? meeting.friendPlanId : together.planId)}
     />
   );
   return <GroupedList {...{ groups, header, padding }} renderItem={row} />;

@@ -29,5 +29,5 @@ export function GroupTabs({ groupId }: { groupId: string | undefined }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginTop: -space.s, paddingBottom: space.xs, paddingHorizontal: space.gutter },
+  tabs: { marginTop: -space.s, paddingBottom: space.s, paddingHorizontal: space.gutter },
 });

@@ -44,6 +44,8 @@ export const timeline = {
     visiting: 'Visiting · {{days}}',
     livesThere: 'Lives there · {{days}}',
     elsewhere: 'In {{city}} · {{days}}',
+    throughout_one: 'that day',
+    throughout_other: 'all {{count}} days',
     sameCountry: 'Elsewhere in {{country}}',
     none: 'No crossings ahead',
     noneHint: 'Add a trip to see who you can meet.',

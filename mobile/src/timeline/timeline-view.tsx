@@ -1,10 +1,9 @@
 import type { Day } from '@timeline/core/days';
 import type { Span } from '@timeline/core/spans';
-import { focusOf } from '@timeline/core/timeline/focus';
 import { comingGetTogethers } from '@timeline/core/timeline/get-togethers';
 import type { Timeline } from '@timeline/core/timeline/schemas';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FloatingButton } from '@/components/floating-button';
@@ -45,17 +44,17 @@ export function TimelineView({ timeline, groupId, pendingIds, onDaysNear, childr
   const today = useToday();
   const desktop = useIsDesktop();
   const short = useIsShort();
-  const [grid, setGrid] = useState<GridHandle | null>(null);
+  const grid = useRef<GridHandle>(null);
   const [zoom, setZoom] = useState<Zoom>('month');
   const [search, setSearch] = useState<string>();
   const [day, setDay] = useState<Day>();
   const [choice, setChoice] = useState<Choice>();
-  const selection = useSelection(timeline, grid);
+  const selection = useSelection(timeline);
   const searched = useDeferredValue(search);
 
   const coming = comingGetTogethers(timeline, today);
   const [next] = coming;
-  const focus = selection.markedId ? focusOf(timeline, selection.markedId, today) : undefined;
+  const { focus, reveal } = selection;
   const tint = focus?.isTrip ? focus : next && { ...next, crossing: true };
 
   const openPlan = (planId: string): void => {
@@ -65,7 +64,7 @@ export function TimelineView({ timeline, groupId, pendingIds, onDaysNear, childr
   };
   const choose = (lane: Lane, planIds?: string[]): void => {
     haptics.choice();
-    if (planIds?.length === 1) selection.openInPlace(planIds[0]!);
+    if (planIds?.length === 1) selection.open(planIds[0]!, true);
     else setChoice({ lane, planIds });
   };
   const addTripOn = (start: Day): void => {
@@ -82,14 +81,14 @@ export function TimelineView({ timeline, groupId, pendingIds, onDaysNear, childr
             {...{ zoom, search }}
             onZoom={setZoom}
             onSearch={setSearch}
-            onToday={() => grid?.goTo(today)}
-            onTurn={(screenfuls) => grid?.turn(screenfuls)}
+            onToday={() => grid.current?.goTo(today)}
+            onTurn={(screenfuls) => grid.current?.turn(screenfuls)}
           />
         </View>
         <View style={[styles.grid, desktop && styles.framed]}>
           <TimelineGrid
-            ref={setGrid}
-            {...{ timeline, zoom, tint, pendingIds, onDaysNear }}
+            ref={grid}
+            {...{ timeline, zoom, tint, reveal, pendingIds, onDaysNear }}
             search={searched}
             selectedPlanId={selection.markedId}
             empty={<NoRows searching={timeline.rows.length > 1} groupId={groupId} />}

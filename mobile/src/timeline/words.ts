@@ -1,5 +1,6 @@
 import { dayInWords, spanInWords, spansInWords } from '@timeline/core/day-words';
 import { type Day, daysBetween } from '@timeline/core/days';
+import { type Span, spanLength } from '@timeline/core/spans';
 import type { GetTogether } from '@timeline/core/timeline/get-togethers';
 import type { Meeting } from '@timeline/core/timeline/meetings';
 import { movesOf } from '@timeline/core/timeline/order';
@@ -35,9 +36,18 @@ export function howSoon(day: Day, today: Day): string {
   return t('timeline.crossings.next', { when: t(`timeline.crossings.${key}`, { count }) });
 }
 
-export function meetingInWords({ level, livesThere, friendPlace, spans }: Meeting, today: Day): string {
+export function meetingInWords(
+  { level, livesThere, friendPlace, spans }: Meeting,
+  within: Span,
+  today: Day,
+): string {
   const key = level === 'country' ? 'elsewhere' : livesThere ? 'livesThere' : 'visiting';
-  return t(`timeline.crossings.${key}`, { city: friendPlace.name, days: spansInWords(spans, today) });
+  const count = spanLength(within);
+  const days =
+    spanLength(spans[0]!) === count
+      ? t('timeline.crossings.throughout', { count })
+      : spansInWords(spans, today);
+  return t(`timeline.crossings.${key}`, { city: friendPlace.name, days });
 }
 
 /** The small line under a name: when they are in the city searched for, or else that they live near. */

@@ -13,17 +13,15 @@ const FLAG = 'M7 14.2V6m0 .4c2.2-1.3 4 1.2 6.2 0v4.4c-2.2 1.2-4-1.3-6.2 0';
 interface Props {
   level: CrossingLevel;
   count: number;
-  left: number;
-  top: number;
   colours: Colours;
 }
 
 /** A filled disc for the same city, an outlined square for the same country, with a count for several friends. */
-export function CrossingBadge({ level, count, left, top, colours }: Props): ReactElement {
+export function CrossingBadge({ level, count, colours }: Props): ReactElement {
   const city = level === 'city';
   const ink = city ? colours.amberLabel : colours.amberText;
   return (
-    <Box testID={`${level}-badge`} style={{ left, top, width: BADGE_SIZE, height: BADGE_SIZE, zIndex: 2 }}>
+    <Box testID={`${level}-badge`} style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
       <Svg width={BADGE_SIZE} height={BADGE_SIZE} viewBox="0 0 20 20">
         <Path
           d={city ? DISC : TILE}

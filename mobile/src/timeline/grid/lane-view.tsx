@@ -3,14 +3,14 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { i18n } from '@/i18n/i18n';
 import { useColours, usePairShades } from '@/theme/themed';
 import { laneInWords } from '../words';
-import { CrossingBadge } from './crossing-badge';
 import { LaneName } from './lane-name';
 import type { Lane } from './lanes';
-import { badgesOf, underlinesOf } from './marks';
-import { barFrame, PieceView } from './piece-view';
+import { BadgeView, UnderlineView } from './mark-view';
+import { marksOf } from './marks';
+import { PieceView } from './piece-view';
 import { piecesOf } from './pieces';
 import { type Scale, type Stretch, touches } from './scale';
-import { Box, Strip } from './surface';
+import { Strip } from './surface';
 import { plansAt } from './taps';
 
 export interface LaneProps {
@@ -41,12 +41,11 @@ export const LaneView = memo(function LaneView({
   const shades = usePairShades(lane.user.colourPairId);
   const { pieces, badges, underlines } = useMemo(() => {
     const all = piecesOf(lane, scale);
-    return { pieces: all, badges: badgesOf(lane, all, scale), underlines: underlinesOf(lane, scale) };
+    return { pieces: all, ...marksOf(lane, all, scale) };
   }, [lane, scale]);
   const label = useMemo(() => laneInWords(lane, today, pendingIds), [lane, today, pendingIds]);
   const name = lane.own ? i18n.t('common.you') : scale.roomy ? lane.user.displayName : lane.shortName;
   const isDrawn = (stretch: Stretch): boolean => touches(stretch, drawn);
-  const bar = barFrame(scale, true);
 
   const tap = (x: number): void => {
     const planIds = plansAt(pieces, badges, x);
@@ -77,23 +76,14 @@ export const LaneView = memo(function LaneView({
           faded={lane.foundPlaceIds?.has(piece.segment.placeId) === false}
         />
       ))}
-      {underlines.filter(isDrawn).map(({ level, left, width }) => (
-        <Box
-          key={level + left}
-          style={{
-            left: left + 1,
-            width: Math.max(width - 2, 3),
-            top: bar.top + bar.height + 2,
-            height: 2,
-            borderRadius: 1,
-            backgroundColor: colours.amber,
-            opacity: level === 'city' ? 1 : 0.45,
-          }}
-        />
+      {underlines.filter(isDrawn).map((mark) => (
+        <UnderlineView key={mark.level + mark.left} {...{ mark, scale, colours }} />
       ))}
-      {badges.filter(isDrawn).map(({ level, left, friendIds }) => (
-        <CrossingBadge key={left} {...{ level, left, colours }} count={friendIds.size} top={bar.top - 13} />
-      ))}
+      {badges
+        .filter(({ from, left, width }) => isDrawn({ left: from, width: left + width - from }))
+        .map((mark) => (
+          <BadgeView key={mark.left} {...{ mark, scale, colours }} />
+        ))}
       {children}
     </Strip>
   );

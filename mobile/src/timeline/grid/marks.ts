@@ -1,4 +1,3 @@
-import { mergeSpans } from '@timeline/core/spans';
 import type { CrossingLevel } from '@timeline/core/timeline/schemas';
 import type { Lane } from './lanes';
 import type { Piece } from './pieces';
@@ -6,60 +5,94 @@ import { rightOf, type Scale, type Stretch, stretchOf } from './scale';
 
 export const BADGE_SIZE = 20;
 const BADGE_STEP = BADGE_SIZE + 1;
+const OVERHANG = 7;
 
-export interface Badge extends Stretch {
+/** Something drawn on a piece to show a crossing. */
+export interface Mark extends Stretch {
   level: CrossingLevel;
+  /** It sits on a trip's bar, which is taller than a band. */
+  solid: boolean;
+}
+
+export interface Badge extends Mark {
+  /** How far left it may slide, to show while the end of the shared days is still off the screen. */
+  from: number;
   friendIds: Set<string>;
   planIds: Set<string>;
 }
 
-/** A line under the days that are shared. */
-export interface Underline extends Stretch {
-  level: CrossingLevel;
+interface Shared extends Mark {
+  friendId: string;
+  piece: Piece;
 }
 
-const byLeft = (a: Stretch, b: Stretch): number => a.left - b.left;
-const LEVELS = ['country', 'city'] as const;
-
-export const underlinesOf = (lane: Lane, scale: Scale): Underline[] =>
-  LEVELS.flatMap((level) =>
-    mergeSpans(lane.crossings.flatMap((crossing) => (crossing.level === level ? crossing.spans : []))).map(
-      (span) => ({
-        ...stretchOf(scale, span),
-        level,
-      }),
-    ),
+/** Each run of shared days, on the piece that holds its last day. */
+function sharedDays({ own, crossings }: Lane, pieces: readonly Piece[], scale: Scale): Shared[] {
+  return crossings.flatMap(({ level, friendId, myPlanId, friendPlanId, spans }) =>
+    spans.flatMap((span) => {
+      const planId = own ? myPlanId : friendPlanId;
+      const piece = pieces.find(
+        ({ segment }) => segment.planId === planId && segment.endDate >= span.endDate,
+      );
+      return piece ? { ...stretchOf(scale, span), level, solid: piece.solid, friendId, piece } : [];
+    }),
   );
-
-/** A badge at the end of each run of shared days. On the viewer's own trip, one a level counts everyone. */
-function looseBadges(lane: Lane, pieces: readonly Piece[], scale: Scale): Badge[] {
-  const trips = new Map(pieces.filter(({ solid }) => solid).map((piece) => [piece.segment.planId, piece]));
-  return lane.crossings.flatMap(({ level, friendId, myPlanId, friendPlanId, spans }) => {
-    const planId = lane.own ? myPlanId : friendPlanId;
-    const ownTrip = lane.own ? trips.get(planId) : undefined;
-    return spans.map((span) => ({
-      left: rightOf(ownTrip ?? stretchOf(scale, span)) - BADGE_SIZE + 7,
-      width: BADGE_SIZE,
-      level,
-      friendIds: new Set([friendId]),
-      planIds: new Set([planId]),
-    }));
-  });
 }
 
-/** Badges that would cover each other become one, or stand side by side when their levels differ. */
-export function badgesOf(lane: Lane, pieces: readonly Piece[], scale: Scale): Badge[] {
+/** One line under the days that are shared with anyone, for each level. */
+function underlinesOf(shared: readonly Shared[]): Mark[] {
+  const lines: Mark[] = [];
+  // Country first, so that city is drawn over it.
+  for (const { left, width, level, solid } of [...shared].sort(
+    (a, b) => b.level.localeCompare(a.level) || a.left - b.left,
+  )) {
+    const last = lines[lines.length - 1];
+    if (last?.level === level && last.solid === solid && left <= rightOf(last))
+      last.width = Math.max(last.width, left + width - last.left);
+    else lines.push({ left, width, level, solid });
+  }
+  return lines;
+}
+
+/**
+ * A badge at the end of each run of shared days; on the viewer's own trip, at the end of the trip. Badges that would
+ * cover each other become one that counts the friends, or stand side by side when their levels differ.
+ */
+function badgesOf(shared: readonly Shared[], own: boolean): Badge[] {
   const badges: Badge[] = [];
-  const loose = looseBadges(lane, pieces, scale).sort(
-    (a, b) => byLeft(a, b) || a.level.localeCompare(b.level),
-  );
-  for (const badge of loose) {
-    const near = badges.slice(-2).filter(({ left }) => badge.left - left < BADGE_STEP);
-    const twin = near.find(({ level }) => level === badge.level);
-    if (twin) {
-      for (const id of badge.friendIds) twin.friendIds.add(id);
-      for (const id of badge.planIds) twin.planIds.add(id);
-    } else badges.push(near[0] ? { ...badge, left: near[near.length - 1]!.left + BADGE_STEP } : badge);
+  const placed = shared
+    .map((days) => ({ days, left: rightOf(own && days.solid ? days.piece : days) - BADGE_SIZE + OVERHANG }))
+    .sort((a, b) => a.left - b.left || a.days.level.localeCompare(b.days.level));
+  for (const { days, left } of placed) {
+    const { level, solid, friendId, piece } = days;
+    let badge = badges.slice(-2).find((other) => other.level === level && left - other.left < BADGE_STEP);
+    if (!badge) {
+      const free = (badges[badges.length - 1]?.left ?? -Infinity) + BADGE_STEP;
+      const at = Math.max(left, free);
+      const from = Math.min(at, Math.max(days.left, free));
+      badges.push(
+        (badge = {
+          left: at,
+          from,
+          width: BADGE_SIZE,
+          level,
+          solid,
+          friendIds: new Set(),
+          planIds: new Set(),
+        }),
+      );
+    }
+    badge.friendIds.add(friendId);
+    badge.planIds.add(piece.segment.planId);
   }
   return badges;
+}
+
+export function marksOf(
+  lane: Lane,
+  pieces: readonly Piece[],
+  scale: Scale,
+): { badges: Badge[]; underlines: Mark[] } {
+  const shared = sharedDays(lane, pieces, scale);
+  return { badges: badgesOf(shared, lane.own), underlines: underlinesOf(shared) };
 }

@@ -52,7 +52,7 @@ function labelBars(pieces: Piece[], scale: Scale): void {
       (rightOf(after) <= (fixed[index + 1]?.left ?? Infinity) ? after : undefined) ??
       (before.left >= takenUpTo ? before : undefined) ??
       inside(piece, scale, SHORTEST_CUT);
-    takenUpTo = (piece.label === after ? rightOf(after) : rightOf(piece)) + LABEL_GAP / 2;
+    takenUpTo = (piece.label === after ? rightOf(after) : rightOf(piece)) + LABEL_GAP;
   }
 }
 

@@ -30,8 +30,8 @@ export function Scroller({
   const laidOutWidth = useRef(0);
   const waitingOffset = useRef<number>(undefined);
   const [offset] = useState(() => new Animated.Value(0));
-  const { nameWidth, fullWidth } = scale;
-  const sideways = useMemo(() => ({ offset, nameWidth }), [offset, nameWidth]);
+  const { nameWidth, viewWidth, fullWidth } = scale;
+  const sideways = useMemo(() => ({ offset, nameWidth, viewWidth }), [offset, nameWidth, viewWidth]);
 
   const onScroll = useMemo(
     () =>

@@ -47,6 +47,11 @@ export interface CaptionProps {
   heldWidth?: number;
 }
 
+/** A box that slides left, as far as `from`, to stay within the right edge of the view. */
+export interface HeldAtRightProps extends Record<'left' | 'top' | 'width' | 'height' | 'from', number> {
+  children: ReactNode;
+}
+
 export interface PinnedProps {
   width: number;
   colour: string;

@@ -10,6 +10,7 @@ import {
   type CaptionProps,
   clampTextScale,
   HELD_INSET,
+  type HeldAtRightProps,
   type PinnedProps,
   type StripProps,
 } from './surface-props';
@@ -17,7 +18,7 @@ import {
 export { Path, Svg };
 
 /** The sideways scroll on the native driver, which holds names and labels in place without waiting for JavaScript. */
-export const Sideways = createContext({ offset: new Animated.Value(0), nameWidth: 0 });
+export const Sideways = createContext({ offset: new Animated.Value(0), nameWidth: 0, viewWidth: 0 });
 
 export const useTextScale = (): number => clampTextScale(useWindowDimensions().fontScale);
 
@@ -98,6 +99,22 @@ export function Caption({
   return (
     <Animated.View style={[styles.caption, room, { width, transform: [{ translateX }] }]}>
       {words}
+    </Animated.View>
+  );
+}
+
+export function HeldAtRight({ from, children, ...frame }: HeldAtRightProps): ReactElement {
+  const { offset, nameWidth, viewWidth } = use(Sideways);
+  const settles = frame.left + frame.width + HELD_INSET - nameWidth - viewWidth;
+  const travel = frame.left - from;
+  const translateX = offset.interpolate({
+    inputRange: [settles - travel, settles],
+    outputRange: [-travel, 0],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View style={[styles.box, frame, { zIndex: 2, transform: [{ translateX }] }]}>
+      {children}
     </Animated.View>
   );
 }

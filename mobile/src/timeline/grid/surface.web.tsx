@@ -8,6 +8,7 @@ import {
   type CaptionProps,
   clampTextScale,
   HELD_INSET,
+  type HeldAtRightProps,
   type PinnedProps,
   type StripProps,
 } from './surface-props';
@@ -72,6 +73,19 @@ export function Caption({
   return (
     <div className="grid-caption" style={style}>
       <span className={heldWidth ? 'grid-held' : undefined}>{text}</span>
+    </div>
+  );
+}
+
+export function HeldAtRight({ left, top, width, height, from, children }: HeldAtRightProps): ReactElement {
+  return (
+    <div
+      className="grid-caption"
+      style={{ left: from, top, width: left + width - from, height, zIndex: 2, justifyContent: 'end' }}
+    >
+      <div style={{ position: 'sticky', right: HELD_INSET, width, height, pointerEvents: 'auto' }}>
+        {children}
+      </div>
     </div>
   );
 }

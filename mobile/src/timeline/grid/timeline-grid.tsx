@@ -9,6 +9,7 @@ import {
   type Ref,
   useCallback,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -36,8 +37,6 @@ export interface GridHandle {
   goTo: (day: Day) => void;
   /** Moves by this many screenfuls. */
   turn: (screenfuls: number) => void;
-  /** Brings these days into view, and the row that shows the plan. */
-  show: (days: Span, planId?: string) => void;
 }
 
 interface Props {
@@ -49,6 +48,8 @@ interface Props {
   opensOn?: Day;
   search?: string;
   selectedPlanId?: string;
+  /** Scrolls to these days and to this plan's row, once for each plan. */
+  reveal?: { planId: string; days: Span };
   pendingIds?: ReadonlySet<string>;
   tint?: Tint;
   /** Shown when there is no row under the first. */
@@ -85,6 +86,7 @@ function MeasuredGrid({
   opensOn,
   search = '',
   selectedPlanId,
+  reveal,
   pendingIds,
   tint,
   empty,
@@ -121,15 +123,14 @@ function MeasuredGrid({
     if (grown.startDate !== extent.startDate || grown.endDate !== extent.endDate) setExtent(grown);
   }
 
-  useImperativeHandle(ref, () => ({
-    goTo,
-    turn,
-    show(days, planId) {
-      show(days);
-      const index = lanes.findIndex((lane) => planId && findPlan([lane], planId));
-      if (index >= 0) scroller.current?.showLane(index);
-    },
-  }));
+  useImperativeHandle(ref, () => ({ goTo, turn }));
+  const bringIntoView = useEffectEvent(() => {
+    if (!reveal) return;
+    show(reveal.days);
+    const index = lanes.findIndex((lane) => findPlan([lane], reveal.planId));
+    if (index >= 0) scroller.current?.showLane(index);
+  });
+  useEffect(() => bringIntoView(), [reveal?.planId]);
 
   const renderLane = useCallback(
     (lane: Lane) => <LaneView {...{ lane, scale, drawn, today, selectedPlanId, onChoose }} />,

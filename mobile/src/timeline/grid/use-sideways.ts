@@ -6,7 +6,7 @@ import { daysIn, type Scale, type Stretch, xAt } from './scale';
 import type { ScrollerHandle } from './scroller-props';
 
 /** A day brought into view sits this far across, so that the days after it get most of the room. */
-const LEAD_IN = 0.09;
+const LEAD_IN = 0.08;
 /** In screenfuls: how much is mounted to each side, and how far the view moves before that is worked out again. */
 const MARGIN = 1;
 const REDRAW_AFTER = 0.5;
@@ -19,7 +19,7 @@ interface Anchor {
 }
 
 const leftDay = (scale: Scale, { day, across }: Anchor): number =>
-  day - (across * scale.viewWidth) / scale.dayWidth;
+  Math.round(day - (across * scale.viewWidth) / scale.dayWidth);
 const offsetOf = (scale: Scale, anchor: Anchor): number =>
   xAt(scale, leftDay(scale, anchor)) - scale.nameWidth;
 
