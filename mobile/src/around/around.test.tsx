@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { thisWeekend } from '@timeline/core/around/weekend';
 import { addDays, dayOnDevice } from '@timeline/core/days';
-import { openApp, press } from '@/testing/app';
+import { openApp } from '@/testing/app';
 import { network } from '@/testing/network';
 import { befriend, person, savePlan } from '@/testing/people';
 
@@ -40,8 +40,13 @@ test('it says when the server is out of reach, and then what to do with no frien
     if (url.includes('/timeline')) throw new TypeError('Network request failed');
   };
   await openApp(await person(), '/around');
-  expect(await screen.findAllByText('This did not load')).not.toEqual([]);
+  // Native tabs are all mounted, so Timeline's button comes before Around's.
+  const [, retry] = await waitFor(() => {
+    const buttons = screen.getAllByRole('button', { name: 'Try again' });
+    expect(buttons).toHaveLength(2);
+    return buttons;
+  });
   network.beforeAnswer = async () => undefined;
-  await press('Try again');
+  fireEvent.press(retry);
   expect(await screen.findByText('Nobody around yet')).toBeOnTheScreen();
 });
