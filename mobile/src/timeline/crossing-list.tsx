@@ -3,26 +3,25 @@ import type { GetTogether } from '@timeline/core/timeline/get-togethers';
 import type { Meeting } from '@timeline/core/timeline/meetings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
+import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { useColours } from '@/theme/themed';
 import { useToday } from '@/utils/use-today';
 import { CrossingBadge } from './grid/crossing-badge';
 import { BADGE_SIZE } from './grid/marks';
-import { GroupedList } from './grouped-list';
 import { meetingInWords } from './words';
 
 interface Props {
   coming: readonly GetTogether[];
   onOpen: (planId: string) => void;
   header?: ReactElement;
-  padding?: ViewStyle;
 }
 
 /** Every coming crossing, by occasion. */
-export function CrossingList({ coming, onOpen, header, padding }: Props): ReactElement {
+export function CrossingList({ coming, onOpen, header }: Props): ReactElement {
   const { t } = useTranslation();
   const colours = useColours();
   const today = useToday();
@@ -31,16 +30,9 @@ export function CrossingList({ coming, onOpen, header, padding }: Props): ReactE
       <Notice icon="users" title={t('timeline.crossings.none')} message={t('timeline.crossings.noneHint')} />
     );
 
-  const groups = coming.map((together) => ({
-    title:
-      together.level === 'city'
-        ? together.place.name
-        : t('timeline.crossings.sameCountry', { country: together.place.country }),
-    detail: spanInWords(together, today),
-    items: together.meetings.map((meeting) => ({ meeting, together })),
-  }));
-  const row = ({ meeting, together }: { meeting: Meeting; together: GetTogether }): ReactElement => (
+  const row = (meeting: Meeting, together: GetTogether): ReactElement => (
     <ListRow
+      key={meeting.id}
       title={meeting.friend.displayName}
       subtitle={meetingInWords(meeting, together, today)}
       leading={<Avatar person={meeting.friend} size={36} />}
@@ -52,7 +44,15 @@ export function CrossingList({ coming, onOpen, header, padding }: Props): ReactE
       onPress={() => onOpen(together.atHome ? meeting.friendPlanId : together.planId)}
     />
   );
-  return <GroupedList {...{ groups, header, padding }} renderItem={row} />;
+  const sections = coming.map((together) => ({
+    title:
+      together.level === 'city'
+        ? together.place.name
+        : t('timeline.crossings.sameCountry', { country: together.place.country }),
+    note: spanInWords(together, today),
+    rows: together.meetings.map((meeting) => row(meeting, together)),
+  }));
+  return <CardList sections={sections} header={header} />;
 }
 
 const styles = StyleSheet.create({ badge: { width: BADGE_SIZE, height: BADGE_SIZE } });

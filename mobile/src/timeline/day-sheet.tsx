@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
 import { RoundButton } from '@/components/round-button';
 import { Sheet } from '@/components/sheet';
 import { useToday } from '@/utils/use-today';
-import { GroupedList } from './grouped-list';
 
 interface Props {
   timeline: Timeline;
@@ -28,18 +28,11 @@ export function DaySheet({ timeline, day, onDay, onOpenPlan, onAddTrip }: Props)
   const { own, ...others } = whoIsWhere(timeline, day);
   const where = ({ segment, place }: Presence): string | undefined =>
     segment && t(`timeline.day.${segment.state}In`, { city: place?.name ?? '' });
-  const groups = (['withYou', 'away', 'home', 'unknown'] as const).map((key) => ({
-    title: t('timeline.day.heading', {
-      title: t(`timeline.day.${key}`, { city: own?.place?.name ?? '' }),
-      count: others[key].length,
-    }),
-    items: others[key],
-  }));
-
   const row = (presence: Presence): ReactElement => {
     const { user, segment } = presence;
     return (
       <ListRow
+        key={user.id}
         title={user.displayName}
         subtitle={where(presence)}
         leading={<Avatar person={user} size={36} />}
@@ -47,6 +40,14 @@ export function DaySheet({ timeline, day, onDay, onOpenPlan, onAddTrip }: Props)
       />
     );
   };
+  const sections = (['withYou', 'away', 'home', 'unknown'] as const).map((key) => ({
+    title: t('timeline.day.heading', {
+      title: t(`timeline.day.${key}`, { city: own?.place?.name ?? '' }),
+      count: others[key].length,
+    }),
+    rows: others[key].map(row),
+  }));
+
   const you = own && (
     <Card rows>
       <ListRow
@@ -83,7 +84,7 @@ export function DaySheet({ timeline, day, onDay, onOpenPlan, onAddTrip }: Props)
         </>
       }
     >
-      <GroupedList groups={groups} renderItem={row} header={you} />
+      <CardList sections={sections} header={you} />
     </Sheet>
   );
 }

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useFriends } from '@/friends/use-friends';
 import { useToday } from '@/utils/use-today';
 import { cityOf, type Lane } from './grid/lanes';
-import { GroupedList } from './grouped-list';
 
 const ICONS = { trip: 'send', festival: 'music', chapter: 'home' } as const;
 
@@ -79,12 +79,20 @@ export function PlanChooser({ lane, planIds, pendingIds, onOpenPlan, onClose }: 
       title={lane.own ? t('timeline.chooser.own') : lane.user.displayName}
       onClose={onClose}
     >
-      <GroupedList
-        groups={[
-          { title: t('timeline.chooser.coming'), items: plans.filter(({ endDate }) => endDate >= today) },
-          { title: t('timeline.earlier'), items: plans.filter(({ endDate }) => endDate < today).reverse() },
+      <CardList
+        sections={[
+          {
+            title: t('timeline.chooser.coming'),
+            rows: plans.filter(({ endDate }) => endDate >= today).map(row),
+          },
+          {
+            title: t('timeline.earlier'),
+            rows: plans
+              .filter(({ endDate }) => endDate < today)
+              .reverse()
+              .map(row),
+          },
         ]}
-        renderItem={row}
         header={
           isFriend ? (
             <Button

@@ -31,6 +31,7 @@ export const timeline = {
   names: {
     two: '{{first}} and {{second}}',
     three: '{{first}}, {{second}} and {{third}}',
+    brief: '{{first}} and {{count}} more',
     many: '{{first}}, {{second}} and {{count}} more',
   },
   crossings: {

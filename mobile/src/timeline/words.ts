@@ -13,6 +13,8 @@ const { t } = i18n;
 
 /** A row reads out this many plans; pressing it lists them all. */
 const SPOKEN_PLANS = 3;
+/** Longer names would push the city off the lead card. */
+const MOST_NAME_LETTERS = 22;
 
 /** Each friend once, though they may cross with two of their plans. */
 export const friendsAt = ({ meetings }: GetTogether): Meeting['friend'][] => [
@@ -23,8 +25,10 @@ export const friendsAt = ({ meetings }: GetTogether): Meeting['friend'][] => [
 export function getTogetherTitle(together: GetTogether): string {
   const all = friendsAt(together).map(({ displayName }) => firstName(displayName));
   const [first = '', second, third = ''] = all;
-  const form = all.length === 2 ? 'two' : all.length === 3 ? 'three' : 'many';
-  const names = second ? t(`timeline.names.${form}`, { first, second, third, count: all.length - 2 }) : first;
+  const inFull = all.length === 2 ? 'two' : all.length === 3 ? 'three' : 'many';
+  const form = all.slice(0, inFull === 'many' ? 2 : 3).join('').length > MOST_NAME_LETTERS ? 'brief' : inFull;
+  const count = all.length - (form === 'brief' ? 1 : 2);
+  const names = second ? t(`timeline.names.${form}`, { first, second, third, count }) : first;
   const { name, country } = together.place;
   return t('timeline.crossings.inPlace', { names, place: together.level === 'city' ? name : country });
 }

@@ -70,8 +70,8 @@ export const Backdrop = memo(function Backdrop({ scale, drawn, today, tint }: Pr
           ...FULL_HEIGHT,
           left: now.left + now.width / 2 - 0.75,
           width: 1.5,
-          opacity: 0.75,
-          backgroundColor: colours.red,
+
+          backgroundColor: `${colours.red}BF`,
         }}
       />
     </>

@@ -22,24 +22,26 @@ export function CrossingBadge({ level, count, colours }: Props): ReactElement {
   const ink = city ? colours.amberLabel : colours.amberText;
   return (
     <Box testID={`${level}-badge`} style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
-      <Svg width={BADGE_SIZE} height={BADGE_SIZE} viewBox="0 0 20 20">
-        <Path
-          d={city ? DISC : TILE}
-          fill={city ? colours.amber : colours.card}
-          stroke={city ? colours.card : colours.amber}
-          strokeWidth={1.5}
-        />
-        {count === 1 && (
+      <Box style={{ width: BADGE_SIZE, height: BADGE_SIZE }}>
+        <Svg width={BADGE_SIZE} height={BADGE_SIZE} viewBox="0 0 20 20">
           <Path
-            d={city ? PEOPLE : FLAG}
-            fill="none"
-            stroke={ink}
-            strokeWidth={1.2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
+            d={city ? DISC : TILE}
+            fill={city ? colours.amber : colours.card}
+            stroke={city ? colours.card : colours.amber}
+            strokeWidth={1.5}
           />
-        )}
-      </Svg>
+          {count === 1 && (
+            <Path
+              d={city ? PEOPLE : FLAG}
+              fill="none"
+              stroke={ink}
+              strokeWidth={1.2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
+        </Svg>
+      </Box>
       {count > 1 && (
         <Caption
           text={count > 99 ? '99+' : String(count)}

@@ -27,7 +27,7 @@ export function LaneName({ lane, name, scale, today, colours }: Props): ReactEle
   const top = (rowHeight - nameHeight - noteHeight) / 2 + 2;
   return (
     <>
-      <Box style={{ left: faceLeft, top: (rowHeight - face) / 2 + 2 }}>
+      <Box style={{ left: faceLeft, top: (rowHeight - face) / 2 + 2, width: face }}>
         <Avatar person={lane.user} size={face} />
       </Box>
       <Caption

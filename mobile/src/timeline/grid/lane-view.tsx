@@ -41,7 +41,9 @@ export const LaneView = memo(function LaneView({
   const shades = usePairShades(lane.user.colourPairId);
   const { pieces, badges, underlines } = useMemo(() => {
     const all = piecesOf(lane, scale);
-    return { pieces: all, ...marksOf(lane, all, scale) };
+    // Bands first, so that trips and the labels beside them are drawn on top.
+    const inLayers = [...all].sort((a, b) => +a.solid - +b.solid);
+    return { pieces: inLayers, ...marksOf(lane, all, scale) };
   }, [lane, scale]);
   const label = useMemo(() => laneInWords(lane, today, pendingIds), [lane, today, pendingIds]);
   const name = lane.own ? i18n.t('common.you') : scale.roomy ? lane.user.displayName : lane.shortName;
@@ -72,6 +74,7 @@ export const LaneView = memo(function LaneView({
           key={piece.segment.startDate}
           {...{ piece, scale, shades, colours }}
           selected={piece.segment.planId === selectedPlanId}
+          nearNames={touches(piece, { left: drawn.left, width: drawn.width * 0.55 })}
           pending={pendingIds?.has(piece.segment.planId) ?? false}
           faded={lane.foundPlaceIds?.has(piece.segment.placeId) === false}
         />

@@ -23,8 +23,7 @@ export const UnderlineView = memo(function UnderlineView({ mark, scale, colours 
     top: top + height + 1,
     height: 2,
     borderRadius: 1,
-    backgroundColor: colours.amber,
-    opacity: mark.level === 'city' ? 1 : 0.45,
+    backgroundColor: mark.level === 'city' ? colours.amber : `${colours.amber}73`,
   };
   return <Box style={style} />;
 });
@@ -43,6 +42,6 @@ export const BadgeView = memo(function BadgeView({ mark, scale, colours }: Props
       {badge}
     </HeldAtRight>
   ) : (
-    <Box style={{ ...frame, zIndex: 2 }}>{badge}</Box>
+    <Box style={frame}>{badge}</Box>
   );
 });

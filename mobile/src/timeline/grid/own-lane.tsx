@@ -47,7 +47,6 @@ export function OwnLane({
               style={{
                 ...stretch,
                 ...barFrame(scale, true),
-                zIndex: 2,
                 borderRadius: 8,
                 opacity: 0.6,
                 backgroundColor: colours.accent,
@@ -58,7 +57,6 @@ export function OwnLane({
                 ...tag,
                 left: stretch.left + (stretch.width - tag.width) / 2,
                 top: 4 - tag.height,
-                zIndex: 4,
                 borderRadius: 6,
                 backgroundColor: colours.text,
               }}

@@ -24,6 +24,8 @@ interface Props {
   selected: boolean;
   pending: boolean;
   faded: boolean;
+  /** It may meet the names before the next render, so its label must slide. */
+  nearNames: boolean;
 }
 
 export const PieceView = memo(function PieceView({
@@ -34,6 +36,7 @@ export const PieceView = memo(function PieceView({
   selected,
   pending,
   faded,
+  nearNames,
 }: Props) {
   const { left, width, solid, label, segment } = piece;
   const frame = barFrame(scale, solid);
@@ -54,7 +57,6 @@ export const PieceView = memo(function PieceView({
           borderRadius: Math.min(solid ? 8 : 6, width / 2),
           backgroundColor: filled ? shades.solid : shades.tint,
           boxShadow: selected ? `0 0 0 1.5px ${colours.card}, 0 0 0 3px ${shades.solid}` : undefined,
-          zIndex: solid ? 1 : undefined,
         }}
       />
       {piece.moved && (
@@ -63,17 +65,17 @@ export const PieceView = memo(function PieceView({
           style={{ ...frame, left, width: 3, opacity, borderRadius: 2, backgroundColor: shades.solid }}
         />
       )}
-      {label && (
+      {/* A faded label could not be read. */}
+      {label && !faded && (
         <Caption
           {...frame}
           text={piece.text}
           left={label.left}
           width={label.width}
-          opacity={opacity}
           size={typeScale.grid.fontSize * scale.textScale}
           weight={solid || piece.moved ? 'strong' : 'medium'}
           colour={label.beside ? colours.text : filled ? shades.solidLabel : shades.tintLabel}
-          heldWidth={label.width - piece.textWidth > WORTH_HOLDING ? piece.textWidth : undefined}
+          heldWidth={nearNames && label.width - piece.textWidth > WORTH_HOLDING ? piece.textWidth : undefined}
         />
       )}
     </>

@@ -16,6 +16,8 @@ import type { ScrollerProps } from './scroller-props';
 import { Pinned, SURFACE_CSS } from './surface.web';
 
 const SPARE_ROWS = 4;
+/** Rows are mounted this many at a time, since any change repaints them all. */
+const BATCH = 6;
 const FILL: CSSProperties = { position: 'absolute', inset: 0 };
 const OWN_ROW = -1;
 const WHEEL_LINE = 32;
@@ -39,7 +41,7 @@ export function Scroller({
   const headHeight = scale.rulerHeight + rowHeight + 1;
   const rowsInView = Math.ceil((height - headHeight) / rowHeight) + 1;
   const first = Math.max(0, Math.min(topRow, lanes.length - rowsInView) - SPARE_ROWS);
-  const mounted = lanes.slice(first, first + rowsInView + 2 * SPARE_ROWS);
+  const mounted = lanes.slice(first, first + rowsInView + 2 * SPARE_ROWS + BATCH - 1);
 
   const showLane = (index: number): void => {
     const scroller = element.current!;
@@ -55,7 +57,7 @@ export function Scroller({
 
   const followScroll = (): void => {
     const { scrollTop, scrollLeft } = element.current!;
-    setTopRow(Math.floor(scrollTop / rowHeight));
+    setTopRow(Math.floor(scrollTop / rowHeight / BATCH) * BATCH);
     onSideways(scrollLeft);
   };
 
@@ -132,7 +134,7 @@ export function Scroller({
           overflow: 'clip',
         }}
       >
-        <div aria-hidden style={{ ...FILL, zIndex: 0 }}>
+        <div aria-hidden className="grid-box" style={{ ...FILL, zIndex: 0 }}>
           {backdrop}
           <Pinned width={scale.nameWidth} colour={colours.card} edge={colours.line} />
         </div>

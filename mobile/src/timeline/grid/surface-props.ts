@@ -12,7 +12,6 @@ export interface BoxStyle {
   backgroundColor?: string;
   opacity?: number;
   boxShadow?: string;
-  zIndex?: number;
 }
 
 export interface BoxProps {
@@ -41,7 +40,6 @@ export interface CaptionProps {
   size: number;
   weight: keyof typeof typeface;
   colour: string;
-  opacity?: number;
   centred?: boolean;
   /** Its own width, given when it should slide along its room to stay in view. */
   heldWidth?: number;

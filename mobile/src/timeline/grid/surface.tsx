@@ -113,9 +113,7 @@ export function HeldAtRight({ from, children, ...frame }: HeldAtRightProps): Rea
     extrapolate: 'clamp',
   });
   return (
-    <Animated.View style={[styles.box, frame, { zIndex: 2, transform: [{ translateX }] }]}>
-      {children}
-    </Animated.View>
+    <Animated.View style={[styles.box, frame, { transform: [{ translateX }] }]}>{children}</Animated.View>
   );
 }
 
@@ -156,7 +154,7 @@ export function Strip({ height, label, onTap, onOpen, pinned, testID, children }
 const styles = StyleSheet.create({
   box: { position: 'absolute' },
   dashed: { borderWidth: DASH_WIDTH, borderStyle: 'dashed' },
-  caption: { position: 'absolute', zIndex: 1, justifyContent: 'center' },
+  caption: { position: 'absolute', justifyContent: 'center' },
   pinned: { position: 'absolute', top: 0, bottom: 0, left: 0, zIndex: 3, borderRightWidth: 1 },
   days: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
   pressed: { backgroundColor: 'rgba(128, 136, 148, 0.12)' },

@@ -15,7 +15,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { themed } from '@/theme/themed';
 import { useToday } from '@/utils/use-today';
 import { Backdrop, type Tint } from './backdrop';
@@ -27,7 +27,7 @@ import { Ruler } from './ruler';
 import { createScale, daysIn, type Zoom } from './scale';
 import { Scroller } from './scroller';
 import type { ScrollerHandle } from './scroller-props';
-import { Box, useTextScale } from './surface';
+import { useTextScale } from './surface';
 import { useSideways } from './use-sideways';
 
 /** The grid runs this far to each side of today, and grows by as much again whenever an end is reached. */
@@ -139,7 +139,7 @@ function MeasuredGrid({
   const openDay = (day?: Day): void =>
     onDay?.(day ?? (covers(daysInView(), today) ? today : daysInView().startDate));
   const backdrop = <Backdrop {...{ scale, drawn, today, tint }} />;
-  const { rulerHeight, rowHeight, fullWidth } = scale;
+  const { rulerHeight, rowHeight } = scale;
 
   return (
     <>
@@ -148,7 +148,9 @@ function MeasuredGrid({
         {...{ scale, height, backdrop, lanes, renderLane, onSideways }}
         head={
           <>
-            <Box style={{ left: 0, top: rulerHeight - 4, bottom: 0, width: fullWidth }}>{backdrop}</Box>
+            <View aria-hidden style={[styles.behindOwnRow, { top: rulerHeight - 4 }]}>
+              {backdrop}
+            </View>
             <Ruler {...{ scale, drawn, today }} onDay={openDay} />
             {own && (
               <OwnLane
@@ -168,5 +170,13 @@ function MeasuredGrid({
 
 const useLook = themed((colours) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colours.card },
+  behindOwnRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    zIndex: Platform.OS === 'web' ? -1 : 0,
+    flexDirection: 'row',
+  },
   empty: { position: 'absolute', inset: 0, backgroundColor: colours.page },
 }));
