@@ -45,7 +45,10 @@ test('a newcomer sees their own home band and is asked to add friends', async ()
   expect(screen.getByRole('button', { name: 'You. Today at home in Köln.' })).toBeOnTheScreen();
   expect(screen.getByText('Köln', DRAWN)).toBeOnTheScreen();
   expect(screen.queryAllByTestId('row')).toEqual([]);
-  expect(screen.getByRole('button', { name: 'Add friends' })).toBeOnTheScreen();
+  // Native tabs are all mounted, and others offer the same.
+  expect(
+    within(screen.getByTestId('grid-frame')).getByRole('button', { name: 'Add friends' }),
+  ).toBeOnTheScreen();
 });
 
 test('crossings lead the screen, badge both rows, and can be searched and listed', async () => {

@@ -137,14 +137,16 @@ export function Strip({ height, label, onTap, onOpen, pinned, testID, children }
       </Pressable>
       <Pinned {...pinned}>
         {/* Gesture Handler finds the button where it is drawn; core presses measure where it was laid out. */}
-        <RectButton
-          accessible
-          role="button"
-          aria-label={label}
-          onPress={onOpen}
-          style={StyleSheet.absoluteFill}
-        >
-          {pinned.children}
+        <RectButton onPress={onOpen} style={StyleSheet.absoluteFill}>
+          <View
+            accessible
+            role="button"
+            aria-label={label}
+            onAccessibilityTap={onOpen}
+            style={StyleSheet.absoluteFill}
+          >
+            {pinned.children}
+          </View>
         </RectButton>
       </Pinned>
     </View>
