@@ -183,7 +183,7 @@ test('a finished trip asks once, and a pasted list is reviewed with a word about
   await expect(page.getByText(/hidden from some friends/)).toBeVisible();
   await page.getByRole('checkbox', { name: /Remember the adapter/ }).click();
   await button(page, 'Correct 100 Maneiras').click();
-  await page.getByLabel('Note').fill('Book ahead');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Book ahead');
   await expectAccessible(page);
   expect(await ownTips(me)).toEqual([]);
   await button(page, 'Add 2 tips').click();

@@ -25,7 +25,7 @@ import { useQueuedChanges } from '@/offline/queue-store';
 import { themed, usePairShades } from '@/theme/themed';
 import { corner, size, space } from '@/theme/tokens';
 import { useTimeline } from '@/timeline/use-timeline';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { useToday } from '@/utils/use-today';
 import { useAcquaintances } from './use-acquaintances';
 import { useOwnPlans } from './use-own-plans';

@@ -14,7 +14,7 @@ import { ListRow } from '@/components/list-row';
 import { RoundButton } from '@/components/round-button';
 import { themed } from '@/theme/themed';
 import { space } from '@/theme/tokens';
-import { Aside } from './aside';
+import { Aside } from '@/components/aside';
 import { CategoryChips } from './category-chips';
 
 interface Props {

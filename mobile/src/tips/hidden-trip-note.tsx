@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFriends } from '@/friends/use-friends';
 import { useOwnPlans } from '@/plans/use-own-plans';
-import { Aside } from './aside';
+import { Aside } from '@/components/aside';
 
 /** Warns, before a tip is written, that it reaches the friends from whom a plan there is hidden. */
 export function HiddenTripNote({ place }: { place: Place }): ReactElement | null {

@@ -19,7 +19,7 @@ import { leaveForm } from '@/navigation/leave-form';
 import { queueEdit, submitEdit } from '@/offline/edits';
 import { PlaceInput } from '@/places/place-input';
 import { newId } from '@/utils/new-id';
-import { Aside } from './aside';
+import { Aside } from '@/components/aside';
 import { CategoryChips } from './category-chips';
 import { HiddenTripNote } from './hidden-trip-note';
 import { NameSuggestions } from './name-suggestions';

@@ -78,7 +78,7 @@ export function VenueCard({ venue, guide, open, onToggle }: Props): ReactElement
           </View>
         </Tappable>
       </View>
-      {open && <VenueDetail venue={venue} place={guide.place} voices={voices} />}
+      {open && <VenueDetail key={venue.venueKey} venue={venue} place={guide.place} voices={voices} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/chip';
+import { useIsWide } from '@/theme/breakpoints';
 import type { CityGuide } from './use-city-guide';
 
 export type VenueFilter = 'all' | 'friend' | 'shortlist' | TipCategory;
@@ -27,6 +28,8 @@ interface Props {
 
 export function VenueFilters({ guide, friendId, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  // A mouse cannot drag a line of chips sideways.
+  const wide = useIsWide();
 
   function nameOf(filter: VenueFilter): string {
     if (filter === 'friend') return guide.people.get(friendId!)?.displayName ?? t('tips.filter.friend');
@@ -37,7 +40,7 @@ export function VenueFilters({ guide, friendId, value, onChange }: Props): React
 
   return (
     <View role="radiogroup" aria-label={t('tips.filter.label')}>
-      <ChipRow scroll>
+      <ChipRow scroll={!wide}>
         {(['all', 'friend', 'shortlist', ...TIP_CATEGORIES] as const).map((filter) => {
           const count = venuesUnder(filter, guide, friendId).length;
           return (

@@ -14,12 +14,15 @@ import { Section } from '@/components/section';
 import { space } from '@/theme/tokens';
 import { matching } from '@/utils/matching';
 import { NoTips } from './no-tips';
+import { TipCountsLine } from './tip-counts';
 import { type CityGuide, useCityGuide } from './use-city-guide';
 import { useOpenVenues } from './use-open-venues';
 import { VenueCard } from './venue-card';
 import { type VenueFilter, VenueFilters, venuesUnder } from './venue-filters';
 
 const SEARCH_FROM = 16;
+/** As on phones. The web's default is twice this, and every mounted card is measured at each step of a scroll. */
+const DRAW_AHEAD = 250;
 
 interface Props {
   place: { id: string };
@@ -27,7 +30,6 @@ interface Props {
   days?: Span;
   /** Scrolls away above the tips, which then get a heading. */
   header?: ReactNode;
-  footer?: ReactNode;
   /** Starts narrowed to this friend's places. */
   friendId?: string;
 }
@@ -40,7 +42,7 @@ export function VenueList(props: Props): ReactElement {
   return <CityList key={props.place.id} {...props} />;
 }
 
-function CityList({ place, days, header, footer, friendId }: Props): ReactElement {
+function CityList({ place, days, header, friendId }: Props): ReactElement {
   const { t } = useTranslation();
   const padding = useListPadding();
   const query = useCityGuide(place.id, days);
@@ -68,7 +70,11 @@ function CityList({ place, days, header, footer, friendId }: Props): ReactElemen
                 onPress={() => router.push(`/tips/new?placeId=${place.id}`)}
               />
             }
-          />
+          >
+            <View style={styles.counts}>
+              <TipCountsLine placeId={place.id} />
+            </View>
+          </Section>
         </>
       )}
       <QueryView query={query}>
@@ -95,8 +101,9 @@ function CityList({ place, days, header, footer, friendId }: Props): ReactElemen
     <FlashList
       testID="venue-list"
       data={venues}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={(venue) => venue.venueKey}
-      getItemType={(venue) => `${venue.agreed} ${Math.min(venue.tips.length, 3)}`}
+      getItemType={(venue) => (venue.agreed ? 'agreed' : 'plain')}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <VenueCard venue={item} guide={guide!} open={open.has(item.venueKey)} onToggle={toggle} />
@@ -108,7 +115,6 @@ function CityList({ place, days, header, footer, friendId }: Props): ReactElemen
           {guide && !guide.venues.some((venue) => venue.friendCount > 0) && (
             <NoTips guide={guide} days={days} />
           )}
-          {footer}
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}
@@ -122,6 +128,7 @@ function CityList({ place, days, header, footer, friendId }: Props): ReactElemen
 const styles = StyleSheet.create({
   top: { gap: space.s, paddingBottom: space.s },
   around: { gap: space.l, paddingBottom: space.s },
+  counts: { marginTop: -space.s },
   item: { paddingBottom: space.s },
   noMatch: { paddingVertical: space.xl },
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/section';
 import { useTimeline } from '@/timeline/use-timeline';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { useToday } from '@/utils/use-today';
 import { PresenceList } from '../presence-list';
 import { useCompany } from '../use-company';

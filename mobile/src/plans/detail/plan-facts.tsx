@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { useToday } from '@/utils/use-today';
 import { useSharingWords } from '../sharing/use-sharing-words';
 import { arrivalInWords, dotted } from '../words';

@@ -5,7 +5,7 @@ import type { OwnPlanList, Plan } from '@timeline/core/plans/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { useToday } from '@/utils/use-today';
 
 interface Props {

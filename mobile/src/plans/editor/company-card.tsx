@@ -13,7 +13,7 @@ import { Sheet } from '@/components/sheet';
 import { Tappable } from '@/components/tappable';
 import { haptics } from '@/theme/motion';
 import { size, space } from '@/theme/tokens';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { PresenceList } from '../presence-list';
 import { useCompany } from '../use-company';
 import { missesByChange, peopleInWords } from '../words';

@@ -9,7 +9,7 @@ import { DayInput } from '@/components/day-input';
 import { Segmented } from '@/components/segmented';
 import { PlaceInput } from '@/places/place-input';
 import { space } from '@/theme/tokens';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 
 export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactElement {
   const { t } = useTranslation();

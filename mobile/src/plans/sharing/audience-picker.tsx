@@ -10,7 +10,7 @@ import { ListRow } from '@/components/list-row';
 import { PeoplePicker } from '@/components/people-picker';
 import { Section } from '@/components/section';
 import { haptics } from '@/theme/motion';
-import { Aside } from '@/tips/aside';
+import { Aside } from '@/components/aside';
 import { useAcquaintances } from '../use-acquaintances';
 import { useSharingWords } from './use-sharing-words';
 

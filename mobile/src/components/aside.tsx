@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type Tone } from '@/components/app-text';
-import { Icon, type IconName } from '@/components/icon';
+import { AppText, type Tone } from './app-text';
+import { Icon, type IconName } from './icon';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
   tone?: Tone;
 }
 
-/** A quiet line about what is being entered. */
+/** A quiet line of fact, led by an icon. */
 export function Aside({ icon, text, tone = 'secondary' }: Props): ReactElement {
   return (
     <View aria-live="polite" style={styles.aside}>
