@@ -2,6 +2,10 @@
 export const queryKeys = {
   account: ['account'],
 
+  signInProviders: ['sign-in-providers'],
+  colourOffer: ['colour-offer'],
+  purchaseUnderWay: ['purchase-under-way'],
+
   alerts: ['alerts'],
   unreadAlerts: ['unread-alerts'],
   notificationPermission: ['notification-permission'],

@@ -17,13 +17,15 @@ import { corner, space } from '@/theme/tokens';
 import { openSession } from './open-session';
 import { WelcomeFrame } from './welcome-frame';
 
-interface Props {
+/** A sign-in that waits for the code mailed to `email`. */
+export interface AwaitingCode {
   email: string;
   resend: () => Promise<unknown>;
-  onBack: () => void;
+  /** Signs in with the code in another way than by the address alone. */
+  redeem?: (code: string) => Promise<unknown>;
 }
 
-export function CodeStep({ email, resend, onBack }: Props): ReactElement {
+export function CodeStep({ email, resend, redeem, onBack }: AwaitingCode & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useLook();
   const [code, setCode] = useState('');
@@ -32,6 +34,7 @@ export function CodeStep({ email, resend, onBack }: Props): ReactElement {
     async mutationFn(typed: string) {
       const { error } = signInCodeSchema.safeParse(typed);
       if (error) throw badInput('invalid_input', error.issues[0]!.message);
+      if (redeem) return void (await redeem(typed));
       const { token } = await answer(api.POST('/auth/verify', { body: { email, code: typed } }));
       await openSession(token);
     },

@@ -9,7 +9,8 @@ import { answer, api } from '@/api/client';
 import { errorMessage } from '@/api/errors';
 import { Button } from '@/components/button';
 import { FormInput } from '@/components/form-input';
-import { CodeStep } from './code-step';
+import { PlatformButtons } from '@/platform-sign-in/platform-buttons';
+import { type AwaitingCode, CodeStep } from './code-step';
 import { CrossingPicture } from './crossing-picture';
 import { WelcomeFrame } from './welcome-frame';
 
@@ -19,20 +20,19 @@ const sendCode = (email: string): Promise<unknown> => answer(api.POST('/auth/cod
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [awaiting, setAwaiting] = useState<AwaitingCode | null>(null);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
   });
   const send = useMutation({
     mutationFn: sendCode,
-    onSuccess: (_, email) => setSentTo(email),
+    onSuccess: (_, email) => setAwaiting({ email, resend: () => sendCode(email) }),
     onError: (error) => setError('email', { message: errorMessage(error) }),
   });
   const submit = handleSubmit(({ email }) => send.isPending || send.mutate(email));
 
-  if (sentTo)
-    return <CodeStep email={sentTo} resend={() => sendCode(sentTo)} onBack={() => setSentTo(null)} />;
+  if (awaiting) return <CodeStep {...awaiting} onBack={() => setAwaiting(null)} />;
   return (
     <WelcomeFrame picture={<CrossingPicture />} title={t('auth.headline')} message={t('auth.pitch')}>
       <FormInput
@@ -48,6 +48,7 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={() => void submit()}
       />
       <Button label={t('auth.sendCode')} busy={send.isPending} onPress={() => void submit()} />
+      <PlatformButtons onCodeSent={setAwaiting} />
     </WelcomeFrame>
   );
 }

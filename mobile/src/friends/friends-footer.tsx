@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { answer, api } from '@/api/client';
 import { setAccount } from '@/auth/session';
 import { Card } from '@/components/card';
@@ -11,7 +11,7 @@ import { ListRow } from '@/components/list-row';
 import { toast } from '@/components/toast';
 import { space } from '@/theme/tokens';
 
-export function FriendsFooter({ blockedCount }: { blockedCount: number }): ReactElement {
+export function FriendsFooter({ blockedCount, style }: { blockedCount?: number } & Pick<ViewProps, 'style'>): ReactElement {
   const { t } = useTranslation();
   const words = t('friends.replaceLink', { returnObjects: true });
   const replaceLink = useMutation({
@@ -20,7 +20,7 @@ export function FriendsFooter({ blockedCount }: { blockedCount: number }): React
     onError: toast.error,
   });
   return (
-    <Card rows style={styles.card}>
+    <Card rows style={[styles.card, style]}>
       <ListRow
         icon="refresh-cw"
         title={words.row}

@@ -2,6 +2,7 @@ import { alerts } from '@/alerts/strings';
 import { around } from '@/around/strings';
 import { auth } from '@/auth/strings';
 import { calendar } from '@/calendar/strings';
+import { colours } from '@/colours/strings';
 import { common } from '@/components/strings';
 import { festivals } from '@/festivals/strings';
 import { friends } from '@/friends/strings';
@@ -12,6 +13,8 @@ import { offline } from '@/offline/strings';
 import { photos } from '@/photos/strings';
 import { pings } from '@/pings/strings';
 import { plans } from '@/plans/strings';
+import { platformSignIn } from '@/platform-sign-in/strings';
+import { settings } from '@/settings/strings';
 import { places } from '@/places/strings';
 import { timeline } from '@/timeline/strings';
 import { tips } from '@/tips/strings';
@@ -21,6 +24,7 @@ export const strings = {
   around,
   auth,
   calendar,
+  colours,
   common,
   festivals,
   friends,
@@ -30,6 +34,8 @@ export const strings = {
   offline,
   photos,
   pings,
+  platformSignIn,
+  settings,
   places,
   plans,
   timeline,

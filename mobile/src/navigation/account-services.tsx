@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AlertListener } from '@/alerts/alert-listener';
+import { PurchaseCompleter } from '@/colours/purchase-completer';
 import { OfflineServices } from '@/offline/offline-services';
 import { TipsAhead } from '@/tips/tips-ahead';
 
@@ -9,6 +10,7 @@ export function AccountServices({ children }: { children: ReactNode }): ReactNod
     <OfflineServices>
       {children}
       <AlertListener />
+      <PurchaseCompleter />
       <TipsAhead />
     </OfflineServices>
   );

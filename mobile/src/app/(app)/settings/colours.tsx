@@ -1,0 +1,1 @@
+export { ColoursScreen as default } from '@/colours/colours-screen';

@@ -1,0 +1,1 @@
+export { ProviderReturn as default } from '@/platform-sign-in/provider-return';
