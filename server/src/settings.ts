@@ -26,7 +26,9 @@ const environmentSchema = z.object({
 
   APP_ID: z.string().default('app.friendstimeline'),
   APP_STORE_ROOT_FILE: z.string().optional(),
-  APP_STORE_ENVIRONMENT: z.enum(['Production', 'Sandbox', 'both'], 'must be Production, Sandbox or both').default('Production'),
+  APP_STORE_ENVIRONMENT: z
+    .enum(['Production', 'Sandbox', 'both'], 'must be Production, Sandbox or both')
+    .default('Production'),
   PLAY_ACCOUNT_FILE: z.string().optional(),
   PLAY_API_URL: webAddress.default('https://androidpublisher.googleapis.com'),
 });
@@ -76,7 +78,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
     secretKey: env.SECRET_KEY,
     apple: { clientId: env.APPLE_CLIENT_ID, keysUrl: env.APPLE_KEYS_URL },
     google: {
-      clientIds: { ios: env.GOOGLE_IOS_CLIENT_ID, android: env.GOOGLE_ANDROID_CLIENT_ID, web: env.GOOGLE_WEB_CLIENT_ID },
+      clientIds: {
+        ios: env.GOOGLE_IOS_CLIENT_ID,
+        android: env.GOOGLE_ANDROID_CLIENT_ID,
+        web: env.GOOGLE_WEB_CLIENT_ID,
+      },
       keysUrl: env.GOOGLE_KEYS_URL,
       authorizationEndpoint: env.GOOGLE_AUTH_URL,
       tokenEndpoint: env.GOOGLE_TOKEN_URL,
@@ -84,7 +90,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     appId: env.APP_ID,
     appStore: {
       rootFile: env.APP_STORE_ROOT_FILE,
-      environments: env.APP_STORE_ENVIRONMENT === 'both' ? ['Production', 'Sandbox'] : [env.APP_STORE_ENVIRONMENT],
+      environments:
+        env.APP_STORE_ENVIRONMENT === 'both' ? ['Production', 'Sandbox'] : [env.APP_STORE_ENVIRONMENT],
     },
     play: { accountFile: env.PLAY_ACCOUNT_FILE, apiUrl: env.PLAY_API_URL },
   };

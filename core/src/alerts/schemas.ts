@@ -31,7 +31,9 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export type AlertText = Pick<Alert, 'title' | 'body' | 'path'>;
 
-export const announcementSchema = alertSchema.pick({ title: true, body: true, path: true }).extend({ alertIds: z.array(z.string()) });
+export const announcementSchema = alertSchema
+  .pick({ title: true, body: true, path: true })
+  .extend({ alertIds: z.array(z.string()) });
 export type Announcement = z.infer<typeof announcementSchema>;
 
 export const alertPageSchema = z.object({

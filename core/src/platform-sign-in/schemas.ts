@@ -19,7 +19,11 @@ export type PlatformSignIn = z.infer<typeof platformSignInSchema>;
 export const providersSchema = z.object({
   apple: z.boolean(),
   google: z.object({
-    clientIds: z.object({ ios: z.string().optional(), android: z.string().optional(), web: z.string().optional() }),
+    clientIds: z.object({
+      ios: z.string().optional(),
+      android: z.string().optional(),
+      web: z.string().optional(),
+    }),
     authorizationEndpoint: z.string(),
     tokenEndpoint: z.string(),
   }),

@@ -10,5 +10,12 @@ export function AlertBell(): ReactElement {
   const { t } = useTranslation();
   // The listener keeps this up to date.
   const count = useQuery<Unread>({ queryKey: queryKeys.unreadAlerts, queryFn: skipToken }).data?.count ?? 0;
-  return <RoundButton icon="bell" label={t('alerts.bell', { count })} badge={count} onPress={() => router.push('/alerts')} />;
+  return (
+    <RoundButton
+      icon="bell"
+      label={t('alerts.bell', { count })}
+      badge={count}
+      onPress={() => router.push('/alerts')}
+    />
+  );
 }

@@ -67,10 +67,29 @@ export function AlertRow({ alert, person, isNew, today }: Props): ReactElement {
 }
 
 const useLook = themed((colours) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m, paddingHorizontal: space.l, paddingVertical: space.m },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round, backgroundColor: colours.accentTint },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+    backgroundColor: colours.accentTint,
+  },
   alone: { width: 40, height: 40 },
-  corner: { position: 'absolute', right: -6, bottom: -4, width: 24, height: 24, borderWidth: 2, borderColor: colours.card },
+  corner: {
+    position: 'absolute',
+    right: -6,
+    bottom: -4,
+    width: 24,
+    height: 24,
+    borderWidth: 2,
+    borderColor: colours.card,
+  },
   crossing: { backgroundColor: colours.amber },
   words: { flex: 1, marginLeft: space.xs },
   end: { alignItems: 'flex-end', gap: space.s, paddingTop: space.xs },

@@ -33,7 +33,13 @@ export function AlertsScreen(): ReactElement {
       back
       scroll={false}
       title={t('alerts.title')}
-      actions={<RoundButton icon="sliders" label={t('alerts.choose')} onPress={() => router.push('/settings/notifications')} />}
+      actions={
+        <RoundButton
+          icon="sliders"
+          label={t('alerts.choose')}
+          onPress={() => router.push('/settings/notifications')}
+        />
+      }
     >
       <QueryView query={query}>
         {(alerts) => (
@@ -45,11 +51,18 @@ export function AlertsScreen(): ReactElement {
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item, index }) => (
               <CardSlice index={index} count={alerts.length}>
-                <AlertRow alert={item} person={people.get(item.friendId)} isNew={newIds.has(item.id)} today={today} />
+                <AlertRow
+                  alert={item}
+                  person={people.get(item.friendId)}
+                  isNew={newIds.has(item.id)}
+                  today={today}
+                />
               </CardSlice>
             )}
             ListHeaderComponent={<PermissionCard style={styles.permission} />}
-            ListEmptyComponent={<Notice icon="bell" title={t('alerts.empty.title')} message={t('alerts.empty.message')} />}
+            ListEmptyComponent={
+              <Notice icon="bell" title={t('alerts.empty.title')} message={t('alerts.empty.message')} />
+            }
             ListFooterComponent={
               query.hasNextPage ? (
                 <Button

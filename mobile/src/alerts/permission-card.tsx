@@ -25,7 +25,9 @@ export function PermissionCard({ style }: Pick<ViewProps, 'style'>): ReactElemen
               small
               kind="outlined"
               label={t(askable ? 'alerts.permission.turnOn' : 'alerts.permission.openSettings')}
-              onPress={() => void (askable ? turnOnNotifications() : Linking.openSettings()).catch(toast.error)}
+              onPress={() =>
+                void (askable ? turnOnNotifications() : Linking.openSettings()).catch(toast.error)
+              }
             />
           )
         }

@@ -18,7 +18,8 @@ export const alerts = {
     title: 'Notifications are off',
     askable: 'Turn them on to hear of a crossing while you are elsewhere.',
     refused: 'Allow them in your system settings to hear of a crossing while you are elsewhere.',
-    refusedOnWeb: 'Allow them in your browser’s settings for this site to hear of a crossing from another tab.',
+    refusedOnWeb:
+      'Allow them in your browser’s settings for this site to hear of a crossing from another tab.',
     turnOn: 'Turn on',
     openSettings: 'Open settings',
   },

@@ -28,9 +28,11 @@ export async function prepare(): Promise<void> {
     });
 }
 
-export const readPermission = async (): Promise<Permission> => asPermission(await Notifications.getPermissionsAsync());
+export const readPermission = async (): Promise<Permission> =>
+  asPermission(await Notifications.getPermissionsAsync());
 
-export const askPermission = async (): Promise<Permission> => asPermission(await Notifications.requestPermissionsAsync());
+export const askPermission = async (): Promise<Permission> =>
+  asPermission(await Notifications.requestPermissionsAsync());
 
 export async function show(shown: Shown): Promise<void> {
   await Notifications.scheduleNotificationAsync({

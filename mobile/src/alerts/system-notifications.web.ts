@@ -13,7 +13,8 @@ export const readPermission = async (): Promise<Permission> =>
     ? PERMISSIONS[Notification.permission]
     : 'unavailable';
 
-export const askPermission = async (): Promise<Permission> => PERMISSIONS[await Notification.requestPermission()];
+export const askPermission = async (): Promise<Permission> =>
+  PERMISSIONS[await Notification.requestPermission()];
 
 export async function show(shown: Shown): Promise<void> {
   const notification = new Notification(shown.title, { body: shown.body });

@@ -8,7 +8,8 @@ import { queryKeys } from '@/api/query-keys';
 export const useAlerts = (): UseInfiniteQueryResult<Alert[]> =>
   useInfiniteQuery({
     queryKey: queryKeys.alerts,
-    queryFn: ({ pageParam: before, signal }) => answer(api.GET('/notifications', { params: { query: { before } }, signal })),
+    queryFn: ({ pageParam: before, signal }) =>
+      answer(api.GET('/notifications', { params: { query: { before } }, signal })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.notifications),
@@ -20,7 +21,8 @@ export function useReading(alerts: Alert[]): ReadonlySet<string> {
   const focused = useIsFocused();
   const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
   const unread = alerts.filter(({ read }) => !read);
-  if (unread.some(({ id }) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unread.map(({ id }) => id)]));
+  if (unread.some(({ id }) => !newIds.has(id)))
+    setNewIds(new Set([...newIds, ...unread.map(({ id }) => id)]));
 
   const upTo = focused ? unread[0]?.createdAt : undefined;
   useEffect(() => {

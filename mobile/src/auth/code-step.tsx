@@ -25,7 +25,12 @@ export interface AwaitingCode {
   redeem?: (code: string) => Promise<unknown>;
 }
 
-export function CodeStep({ email, resend, redeem, onBack }: AwaitingCode & { onBack: () => void }): ReactElement {
+export function CodeStep({
+  email,
+  resend,
+  redeem,
+  onBack,
+}: AwaitingCode & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useLook();
   const [code, setCode] = useState('');

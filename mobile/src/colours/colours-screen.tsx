@@ -61,11 +61,13 @@ export function ColoursScreen(): ReactElement {
       </Card>
       <Section title={t('colours.free')}>{swatches(FREE, t('colours.free'))}</Section>
       <Section title={paidTitle}>
-      <PurchaseCard count={PAID.length} onUnlocked={() => triedOn && wear(triedOn)} />
+        <PurchaseCard count={PAID.length} onUnlocked={() => triedOn && wear(triedOn)} />
         {swatches(PAID, paidTitle)}
       </Section>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.s } });
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.s },
+});

@@ -30,7 +30,8 @@ export function PurchaseCard({ count, onUnlocked }: Props): ReactElement {
     },
   });
   const action = useMutation({
-    mutationFn: (kind: 'buy' | 'restore') => (kind === 'buy' ? buyColours(id) : restoreColours(id).then(() => true)),
+    mutationFn: (kind: 'buy' | 'restore') =>
+      kind === 'buy' ? buyColours(id) : restoreColours(id).then(() => true),
     onSuccess(unlocked) {
       if (!unlocked) return;
       toast.done(t('colours.unlocked'));
@@ -39,7 +40,9 @@ export function PurchaseCard({ count, onUnlocked }: Props): ReactElement {
   });
   const { error } = action;
   const problem =
-    error instanceof Refusal ? error.message : error && t(error instanceof Unreachable ? 'colours.needsConnection' : 'colours.storeFailed');
+    error instanceof Refusal
+      ? error.message
+      : error && t(error instanceof Unreachable ? 'colours.needsConnection' : 'colours.storeFailed');
   const acting = (kind: 'buy' | 'restore'): { busy: boolean; onPress: () => void } => ({
     busy: action.isPending && action.variables === kind,
     onPress: () => action.isPending || action.mutate(kind),
@@ -56,7 +59,9 @@ export function PurchaseCard({ count, onUnlocked }: Props): ReactElement {
       {forSale && (
         <Button
           icon="unlock"
-          label={offer?.price ? t('colours.buyFor', { count, price: offer.price }) : t('colours.buy', { count })}
+          label={
+            offer?.price ? t('colours.buyFor', { count, price: offer.price }) : t('colours.buy', { count })
+          }
           {...acting('buy')}
         />
       )}

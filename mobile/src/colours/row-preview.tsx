@@ -14,7 +14,12 @@ export function RowPreview({ colourPairId }: { colourPairId: string }): ReactEle
   const { solid, solidLabel, tint, tintLabel } = usePairShades(colourPairId);
   const segment = (kind: 'home' | 'trip'): ReactElement => (
     <View style={[styles[kind], styles.segment, { backgroundColor: kind === 'trip' ? solid : tint }]}>
-      <AppText size="grid" weight={kind === 'trip' ? 'strong' : 'medium'} numberOfLines={1} style={{ color: kind === 'trip' ? solidLabel : tintLabel }}>
+      <AppText
+        size="grid"
+        weight={kind === 'trip' ? 'strong' : 'medium'}
+        numberOfLines={1}
+        style={{ color: kind === 'trip' ? solidLabel : tintLabel }}
+      >
         {t(`colours.preview.${kind}`)}
       </AppText>
     </View>

@@ -33,11 +33,14 @@ function purchase(sku: string): Promise<Store.Purchase> {
       Store.purchaseUpdatedListener((bought) => bought.productId === sku && resolve(bought)),
       Store.purchaseErrorListener(reject),
     );
-    Store.requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } }).then((answer) => {
-      // iOS sends no second event for something that is already owned.
-      const [bought] = [answer ?? []].flat();
-      if (bought) resolve(bought);
-    }, reject);
+    Store.requestPurchase({ type: 'in-app', request: { apple: { sku }, google: { skus: [sku] } } }).then(
+      (answer) => {
+        // iOS sends no second event for something that is already owned.
+        const [bought] = [answer ?? []].flat();
+        if (bought) resolve(bought);
+      },
+      reject,
+    );
   }).finally(() => listeners.forEach((listener) => listener.remove()));
 }
 

@@ -14,7 +14,8 @@ export const colours = {
   unlocked: 'All colour pairs are unlocked',
   nothingToRestore: 'There is no purchase to restore for this account.',
   noStore: 'The colours cannot be bought here. Buy them in the phone app and they unlock here too.',
-  needsConnection: 'Purchases need a connection. If you have paid, choose Restore purchase when you are online.',
+  needsConnection:
+    'Purchases need a connection. If you have paid, choose Restore purchase when you are online.',
   awaitingApproval: 'Your purchase is waiting for approval. The colours unlock once it goes through.',
   storeFailed: 'The store did not complete that. Try again shortly.',
 } as const;

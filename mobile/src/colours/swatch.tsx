@@ -22,7 +22,13 @@ export function Swatch({ pair: { id, name }, chosen, locked, triedOn, onPress }:
   const styles = useLook();
   const { solid, tint } = usePairShades(id);
   return (
-    <Tappable role="radio" aria-checked={chosen} aria-label={locked ? t('colours.locked', { name }) : name} onPress={onPress} style={styles.swatch}>
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={locked ? t('colours.locked', { name }) : name}
+      onPress={onPress}
+      style={styles.swatch}
+    >
       <View style={[styles.ring, (chosen || triedOn) && { borderColor: solid }]}>
         <View style={[styles.band, { backgroundColor: tint }]}>
           <View style={[styles.trip, { backgroundColor: solid }]}>
@@ -30,7 +36,12 @@ export function Swatch({ pair: { id, name }, chosen, locked, triedOn, onPress }:
           </View>
         </View>
       </View>
-      <AppText size="grid" weight={chosen ? 'strong' : 'regular'} tone={chosen ? 'text' : 'secondary'} centred>
+      <AppText
+        size="grid"
+        weight={chosen ? 'strong' : 'regular'}
+        tone={chosen ? 'text' : 'secondary'}
+        centred
+      >
         {name}
       </AppText>
     </Tappable>

@@ -11,7 +11,10 @@ import { ListRow } from '@/components/list-row';
 import { toast } from '@/components/toast';
 import { space } from '@/theme/tokens';
 
-export function FriendsFooter({ blockedCount, style }: { blockedCount?: number } & Pick<ViewProps, 'style'>): ReactElement {
+export function FriendsFooter({
+  blockedCount,
+  style,
+}: { blockedCount?: number } & Pick<ViewProps, 'style'>): ReactElement {
   const { t } = useTranslation();
   const words = t('friends.replaceLink', { returnObjects: true });
   const replaceLink = useMutation({

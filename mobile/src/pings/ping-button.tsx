@@ -28,7 +28,8 @@ export function PingButton({ friend, prominent }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const name = friend.displayName;
   const ping = useMutation({
-    mutationFn: (presetId: PingPresetId) => answer(api.POST('/pings', { body: { toId: friend.id, presetId } })),
+    mutationFn: (presetId: PingPresetId) =>
+      answer(api.POST('/pings', { body: { toId: friend.id, presetId } })),
     onSuccess: () => toast.done(t('pings.sent', { name })),
     onError: (error) => toast.error(error instanceof Unreachable ? t('pings.needsConnection') : error),
     onMutate: () => setOpen(false),

@@ -6,7 +6,9 @@ import { corner, size } from '@/theme/tokens';
 /** Resolves to Apple's identity token, or to null if the user backs out. */
 export async function askApple(hashedNonce: string): Promise<string | null> {
   try {
-    return (await Apple.signInAsync({ requestedScopes: [Apple.AppleAuthenticationScope.EMAIL], nonce: hashedNonce })).identityToken;
+    return (
+      await Apple.signInAsync({ requestedScopes: [Apple.AppleAuthenticationScope.EMAIL], nonce: hashedNonce })
+    ).identityToken;
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
     throw error;

@@ -3,7 +3,8 @@ import { AuthRequest, exchangeCodeAsync, Prompt, ResponseType } from 'expo-auth-
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-export const googleClientId = ({ google }: Providers): string | undefined => Platform.select(google.clientIds);
+export const googleClientId = ({ google }: Providers): string | undefined =>
+  Platform.select(google.clientIds);
 
 /** Resolves to Google's identity token, or to null if the user backs out. */
 export async function askGoogle(providers: Providers, hashedNonce: string): Promise<string | null> {
@@ -29,5 +30,6 @@ export async function askGoogle(providers: Providers, hashedNonce: string): Prom
   if (result.type !== 'success') return null;
   if (onWeb) return result.params.id_token!;
   const extraParams = { code_verifier: request.codeVerifier! };
-  return (await exchangeCodeAsync({ ...client, code: result.params.code!, extraParams }, providers.google)).idToken!;
+  return (await exchangeCodeAsync({ ...client, code: result.params.code!, extraParams }, providers.google))
+    .idToken!;
 }

@@ -26,7 +26,11 @@ async function present(body: PlatformSignIn): Promise<string | null> {
 }
 
 /** A button for each provider that the server is set up for and that works on this platform. */
-export function PlatformButtons({ onCodeSent }: { onCodeSent: (awaiting: AwaitingCode) => void }): ReactElement | null {
+export function PlatformButtons({
+  onCodeSent,
+}: {
+  onCodeSent: (awaiting: AwaitingCode) => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { data: providers } = useQuery({
     queryKey: queryKeys.signInProviders,
@@ -46,7 +50,12 @@ export function PlatformButtons({ onCodeSent }: { onCodeSent: (awaiting: Awaitin
       if (identityToken === null) return;
       const attempt = { provider, identityToken, nonce };
       const email = await present(attempt);
-      if (email) onCodeSent({ email, resend: () => present(attempt), redeem: (code) => present({ ...attempt, code }) });
+      if (email)
+        onCodeSent({
+          email,
+          resend: () => present(attempt),
+          redeem: (code) => present({ ...attempt, code }),
+        });
     },
   });
   const start = (provider: Provider): void => void (signIn.isPending || signIn.mutate(provider));
@@ -60,7 +69,14 @@ export function PlatformButtons({ onCodeSent }: { onCodeSent: (awaiting: Awaitin
         {t('platformSignIn.or')}
       </AppText>
       {apple && <AppleButton onPress={() => start('apple')} />}
-      {google && <Button kind="outlined" label={t('platformSignIn.google')} busy={signIn.isPending} onPress={() => start('google')} />}
+      {google && (
+        <Button
+          kind="outlined"
+          label={t('platformSignIn.google')}
+          busy={signIn.isPending}
+          onPress={() => start('google')}
+        />
+      )}
       <InlineError message={signIn.error && errorMessage(signIn.error)} />
     </>
   );

@@ -6,6 +6,7 @@ import { answer, api } from '@/api/client';
 import { useProfile } from '@/auth/profile';
 import { forgetSession } from '@/auth/session';
 import { signOut } from '@/auth/sign-out';
+import { forgetDecisions } from '@/calendar/decisions';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/list-row';
@@ -23,7 +24,8 @@ export function AccountRows(): ReactElement {
   const spinner = <ActivityIndicator aria-label={t('common.loading')} color={useColours().accent} />;
 
   const exporting = useMutation({
-    mutationFn: async () => saveExport(JSON.stringify(await answer(api.GET('/me/export', { timeOutMs: SLOW_CALL_MS })), null, 2)),
+    mutationFn: async () =>
+      saveExport(JSON.stringify(await answer(api.GET('/me/export', { timeOutMs: SLOW_CALL_MS })), null, 2)),
     onError: toast.error,
   });
   const leaving = useMutation({
@@ -34,7 +36,7 @@ export function AccountRows(): ReactElement {
   const deleting = useMutation({
     async mutationFn() {
       await answer(api.DELETE('/me', { timeOutMs: SLOW_CALL_MS }));
-      await Promise.all([dropQueue(id), forgetSession()]);
+      await Promise.all([dropQueue(id), forgetDecisions(id), forgetSession()]);
       discardExport();
       toast.done(t('settings.delete.done'));
     },

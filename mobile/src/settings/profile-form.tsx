@@ -42,7 +42,13 @@ export function ProfileForm(): ReactElement {
       }
     >
       <PhotoEditor />
-      <FormInput control={control} name="displayName" label={t('auth.onboarding.name')} autoComplete="name" autoCapitalize="words" />
+      <FormInput
+        control={control}
+        name="displayName"
+        label={t('auth.onboarding.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
       <BirthdayInput
         day={day.field.value}
         month={month.field.value}

@@ -51,7 +51,10 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="bell"
           title={t('settings.switches.title')}
-          value={t('settings.switches.summary', { on: switches.filter(Boolean).length, all: switches.length })}
+          value={t('settings.switches.summary', {
+            on: switches.filter(Boolean).length,
+            all: switches.length,
+          })}
           onPress={() => router.push('/settings/notifications')}
         />
         <ListRow icon="calendar" title={t('settings.calendar')} onPress={() => router.push('/calendar')} />

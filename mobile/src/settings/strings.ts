@@ -34,7 +34,10 @@ export const settings = {
     cityCrossings: { title: 'City crossings', hint: 'You and a friend will be in the same city.' },
     countryCrossings: { title: 'Country crossings', hint: 'A friend will be elsewhere in the same country.' },
     pings: { title: 'Pings', hint: 'A friend sends you one of the three messages.' },
-    requests: { title: 'Requests', hint: 'Someone asks to be a friend or to join your group, or says yes to you.' },
+    requests: {
+      title: 'Requests',
+      hint: 'Someone asks to be a friend or to join your group, or says yes to you.',
+    },
     groupTrips: { title: 'Group trips', hint: 'A trip is proposed, or gets its dates.' },
     note: 'These apply on all your devices. Whoever is shown a crossing-only plan of yours is always listed in your alerts.',
   },

@@ -14,7 +14,9 @@ export async function showEditedAccount(account: Account): Promise<void> {
 }
 
 /** Edits go one at a time, so that the last one made is the one that holds. */
-export const useProfileEdit = (onError?: (error: Error) => void): UseMutationResult<void, Error, ProfileEdit> =>
+export const useProfileEdit = (
+  onError?: (error: Error) => void,
+): UseMutationResult<void, Error, ProfileEdit> =>
   useMutation({
     scope: { id: 'profile' },
     mutationFn: async (body) => showEditedAccount(await answer(api.PATCH('/me', { body }))),

@@ -40,8 +40,15 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-crypto', () => {
-  const { randomFillSync, randomUUID } = require('node:crypto');
-  return { ...jest.requireActual('expo-crypto'), getRandomValues: randomFillSync, randomUUID };
+  const { createHash, randomFillSync, randomUUID } = require('node:crypto');
+  const digestStringAsync = async (_algorithm, text, { encoding = 'hex' } = {}) =>
+    createHash('sha256').update(text).digest(encoding);
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues: randomFillSync,
+    randomUUID,
+    digestStringAsync,
+  };
 });
 
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));

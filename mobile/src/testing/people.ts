@@ -10,3 +10,7 @@ export const server = {
 
 /** Signs someone up through the API: `person({ name: 'Ana', home: 'Köln' })`. */
 export const person = (fields?: Parameters<typeof createPerson>[1]) => createPerson(server, fields);
+
+/** Calls `appleReceipt`, `playToken` or `identityToken` of the stand-ins that the server trusts. */
+export const fromStandIn = async (name: string, ...args: unknown[]) =>
+  (await fetch(`${process.env.MAILBOX_URL}/${name}`, { method: 'POST', body: JSON.stringify(args) })).text();

@@ -1,17 +1,21 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { tsImport } from 'tsx/esm/api';
 
-/** Starts the real server once for all workers, and a second small one that hands them its sign-in codes. */
+const load = (name) => tsImport(`../../../server/src/testing/${name}.ts`, import.meta.url);
+
+/** Starts the real server once for all workers, and a second small one that hands them its sign-in codes and the stand-ins' tokens. */
 export default async function startServer() {
-  const { spawnTestServer } = await tsImport(
-    '../../../server/src/testing/spawn-test-server.ts',
-    import.meta.url,
-  );
-  const server = await spawnTestServer();
-  const mailbox = createServer(async ({ url }, response) =>
-    response.end(await server.codeFor(decodeURIComponent(url.slice(1))).catch(String)),
-  );
+  const stores = await (await load('app-stores')).startStores();
+  const provider = await (await load('identity-provider')).startIdentityProvider();
+  const server = await (await load('spawn-test-server')).spawnTestServer({ ...stores.env, ...provider.env });
+  const standIns = { ...stores, identityToken: provider.sign };
+  const mailbox = createServer(async (request, response) => {
+    const name = decodeURIComponent(request.url.slice(1));
+    if (request.method === 'POST') response.end(await standIns[name](...(await json(request))));
+    else response.end(await server.codeFor(name).catch(String));
+  });
   await once(mailbox.listen(0, '127.0.0.1'), 'listening');
 
   process.env.EXPO_PUBLIC_API_URL = server.url;
@@ -21,6 +25,6 @@ export default async function startServer() {
 
   globalThis.stopServer = () => {
     mailbox.close().closeAllConnections();
-    return server.stop();
+    return Promise.all([server.stop(), stores.close(), provider.close()]);
   };
 }

@@ -12,7 +12,11 @@ export async function editProfile(tx: Database, userId: string, edit: ProfileEdi
   await lockPeople(tx, [userId]);
   const user = await userById(tx, userId);
   if (colourPairId && !colourPair(colourPairId).free && !user.plusOwned)
-    throw conflict('colour_locked', 'That colour pair comes with the purchase. Unlock the colours first.', 'colourPairId');
+    throw conflict(
+      'colour_locked',
+      'That colour pair comes with the purchase. Unlock the colours first.',
+      'colourPairId',
+    );
 
   const birthday =
     birthdayDay === undefined && birthdayMonth === undefined
@@ -20,7 +24,12 @@ export async function editProfile(tx: Database, userId: string, edit: ProfileEdi
       : { birthdayDay: birthdayDay ?? null, birthdayMonth: birthdayMonth ?? null };
   const [edited] = await tx
     .update(users)
-    .set({ displayName, colourPairId, ...birthday, alertSwitches: { ...user.alertSwitches, ...edit.alertSwitches } })
+    .set({
+      displayName,
+      colourPairId,
+      ...birthday,
+      alertSwitches: { ...user.alertSwitches, ...edit.alertSwitches },
+    })
     .where(eq(users.id, userId))
     .returning();
   return edited!;

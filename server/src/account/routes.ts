@@ -24,7 +24,8 @@ export function accountRoutes(api: Api, services: Services): void {
         response: { 200: accountSchema },
       },
     },
-    async ({ userId, body }) => accountOf(api, settings, await inTransaction(db, (tx) => editProfile(tx, userId, body))),
+    async ({ userId, body }) =>
+      accountOf(api, settings, await inTransaction(db, (tx) => editProfile(tx, userId, body))),
   );
 
   api.get(
@@ -42,7 +43,10 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.delete(
     '/me',
-    { config: { access: 'session' }, schema: { summary: 'Delete your account, at once and whole', response: doneResponse } },
+    {
+      config: { access: 'session' },
+      schema: { summary: 'Delete your account, at once and whole', response: doneResponse },
+    },
     async ({ userId }, reply) => {
       await deleteAccount(services, userId);
       clearSessionCookie(reply);

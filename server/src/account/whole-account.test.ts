@@ -59,15 +59,13 @@ async function liveAFullLife() {
   const proposal = await ben.ok('POST', '/proposals', { ...window, inviteeIds: [zoe.id] });
   await zoe.ok('PUT', `/proposals/${proposal.id}/unavailability`, { dates: ['2027-08-02'] });
 
-  await db
-    .insert(festivals)
-    .values({
-      id: 'fair',
-      name: 'Fair',
-      placeId: CITY.berlin,
-      startDate: '2027-05-01',
-      endDate: '2027-05-02',
-    });
+  await db.insert(festivals).values({
+    id: 'fair',
+    name: 'Fair',
+    placeId: CITY.berlin,
+    startDate: '2027-05-01',
+    endDate: '2027-05-02',
+  });
   await zoe.ok('PUT', '/festivals/fair/mark', { state: 'going' });
   await db.insert(identities).values({ provider: 'apple', subject: 'subject', userId: zoe.id });
   await zoe.ok('POST', '/purchases', { store: 'local', token: 'receipt' });

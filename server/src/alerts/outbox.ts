@@ -30,7 +30,8 @@ const settle = statement<{ ids: string[]; failedIds: string[] }>(
 );
 
 /** Takes whole batches of the alerts that are due, and keeps other processes off them for a while. */
-export const leaseDueAlerts = async (db: Database): Promise<string[]> => (await lease(db, {})).map(({ id }) => id);
+export const leaseDueAlerts = async (db: Database): Promise<string[]> =>
+  (await lease(db, {})).map(({ id }) => id);
 
 /** Ends a lease. The failed ones come due again after a pause that doubles with each try. */
 export async function settleAlerts(db: Database, ids: string[], failedIds: string[]): Promise<void> {

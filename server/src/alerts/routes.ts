@@ -17,7 +17,10 @@ const PAGE = LIMITS.alertsPerPage;
 
 const cursorSchema = z
   .string()
-  .regex(/^\d{1,16}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'Give the `next` of an earlier page as `before`.');
+  .regex(
+    /^\d{1,16}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+    'Give the `next` of an earlier page as `before`.',
+  );
 
 export function alertRoutes(api: Api, services: Services): void {
   const { db, store } = services;
@@ -36,7 +39,10 @@ export function alertRoutes(api: Api, services: Services): void {
     async ({ userId, query: { before } }) => {
       const which = and(eq(alerts.userId, userId), before ? olderThan(before) : undefined);
       const found = await readAlerts(services, which, PAGE + 1);
-      return { notifications: found.slice(0, PAGE), next: found.length > PAGE ? found[PAGE - 1]!.cursor : null };
+      return {
+        notifications: found.slice(0, PAGE),
+        next: found.length > PAGE ? found[PAGE - 1]!.cursor : null,
+      };
     },
   );
 
@@ -46,7 +52,8 @@ export function alertRoutes(api: Api, services: Services): void {
       config,
       schema: {
         summary: 'How many alerts are unread',
-        description: 'While `after` is still the current `version`, the answer is held for up to 25 seconds until there is news.',
+        description:
+          'While `after` is still the current `version`, the answer is held for up to 25 seconds until there is news.',
         querystring: z.object({ after: z.string().max(32).optional() }),
         response: { 200: unreadSchema },
       },
@@ -104,7 +111,10 @@ export function alertRoutes(api: Api, services: Services): void {
       config,
       schema: {
         summary: 'Mark alerts as read: those named, and all up to a `createdAt`',
-        body: z.object({ ids: z.array(idSchema).max(LIMITS.peoplePerList).nullish(), upTo: z.iso.datetime().regex(/^2/, 'Give the `createdAt` of an alert.').nullish() }),
+        body: z.object({
+          ids: z.array(idSchema).max(LIMITS.peoplePerList).nullish(),
+          upTo: z.iso.datetime().regex(/^2/, 'Give the `createdAt` of an alert.').nullish(),
+        }),
         response: doneResponse,
       },
     },

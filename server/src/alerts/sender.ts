@@ -35,7 +35,11 @@ async function sendRound(services: Services, stopped: AbortSignal): Promise<bool
   const failure = outcomes.find((outcome) => outcome.status === 'rejected');
   if (failure && !stopped.aborted) logFailure('Sending alerts', failure.reason);
   const failed = batches.filter((_, at) => outcomes[at]!.status === 'rejected').flat();
-  await settleAlerts(db, ids, failed.map(({ id }) => id));
+  await settleAlerts(
+    db,
+    ids,
+    failed.map(({ id }) => id),
+  );
   return true;
 }
 

@@ -12,7 +12,8 @@ const WAIT_MS = 25_000;
 
 const notify = statement<{ channel: string; userIds: string[] }>(
   'wake_apps',
-  (value) => sql`select count(pg_notify(${value('channel')}, id)) from unnest(${value('userIds')}::text[]) id`,
+  (value) =>
+    sql`select count(pg_notify(${value('channel')}, id)) from unnest(${value('userIds')}::text[]) id`,
 );
 
 /** Answers these people's waiting polls, in every process. Inside a transaction it takes effect on commit. */
@@ -21,7 +22,10 @@ export async function wakeApps(db: Database, userIds: string[]): Promise<void> {
 }
 
 /** Gives a function that resolves when a person is woken, the wait runs out, the reply ends or the server closes. */
-export function holdPolls(api: FastifyInstance, store: Store): (userId: string, reply: FastifyReply) => Promise<void> {
+export function holdPolls(
+  api: FastifyInstance,
+  store: Store,
+): (userId: string, reply: FastifyReply) => Promise<void> {
   const waiting = new Map<string, Set<() => void>>();
   let closing = false;
   const wake = (userId: string): void => waiting.get(userId)?.forEach((release) => release());
@@ -35,7 +39,11 @@ export function holdPolls(api: FastifyInstance, store: Store): (userId: string, 
   return (userId, reply) => {
     const own = waiting.get(userId) ?? new Set();
     if (own.size >= LIMITS.openApps)
-      throw tooOften('too_many_apps', `At most ${LIMITS.openApps} of your apps can wait for alerts at once.`, WAIT_MS / 1000);
+      throw tooOften(
+        'too_many_apps',
+        `At most ${LIMITS.openApps} of your apps can wait for alerts at once.`,
+        WAIT_MS / 1000,
+      );
     return new Promise((resolve) => {
       const timer = setTimeout(release, WAIT_MS);
       function release(): void {

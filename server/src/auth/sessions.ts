@@ -73,9 +73,11 @@ export async function signIn(
   return { token: null, onboarded };
 }
 
-export const isSessionOf = (request: FastifyRequest): SQL => eq(sessions.tokenHash, hashOf(sessionToken(request)!));
+export const isSessionOf = (request: FastifyRequest): SQL =>
+  eq(sessions.tokenHash, hashOf(sessionToken(request)!));
 
-export const clearSessionCookie = (reply: FastifyReply): void => void reply.clearCookie(COOKIE, { path: COOKIE_PATH });
+export const clearSessionCookie = (reply: FastifyReply): void =>
+  void reply.clearCookie(COOKIE, { path: COOKIE_PATH });
 
 export async function signOut({ db }: Services, reply: FastifyReply): Promise<void> {
   await db.delete(sessions).where(isSessionOf(reply.request));

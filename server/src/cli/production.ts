@@ -20,7 +20,13 @@ function* problemsWith(
     yield `PUBLIC_URL is not set, though HOST is ${host}. Give the https:// address that people use.`;
   if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname))
     yield 'PUBLIC_URL is not https://, so sessions and plans would travel unencrypted.';
-  for (const address of [apple.keysUrl, google.keysUrl, google.authorizationEndpoint, google.tokenEndpoint, play.apiUrl]) {
+  for (const address of [
+    apple.keysUrl,
+    google.keysUrl,
+    google.authorizationEndpoint,
+    google.tokenEndpoint,
+    play.apiUrl,
+  ]) {
     if (address.startsWith('http:') && !isLoopback(new URL(address).hostname))
       yield `${address} is not https://, so sign-ins or purchases could be forged.`;
   }

@@ -22,11 +22,12 @@ test('a route that does not say who may call it cannot be added', () => {
   expect(() => app.get('/forgotten', async () => 'open')).toThrow('does not declare');
 });
 
-test('only signing in and the health check are public', () => {
+test('only signing in, the help pages and the health check are public', () => {
   expect(named(undefined)).toEqual([]);
   expect(named('public')).toEqual([
     'GET /auth/providers',
     'GET /health',
+    'GET /pages/:name',
     'POST /auth/code',
     'POST /auth/platform',
     'POST /auth/verify',
@@ -66,7 +67,7 @@ const OUTSIDERS = {
 
 /** With someone else's id in them, these still touch only the caller's own rows or public data. */
 const HARMLESS =
-  /^(GET \/places\/:id|(PUT|DELETE) \/festivals\/:id\/mark|(PUT|DELETE) \/friends\/.*|DELETE \/groups\/:id\/requests\/mine)$/;
+  /^(GET \/(places\/:id|pages\/:name)|(PUT|DELETE) \/festivals\/:id\/mark|(PUT|DELETE) \/friends\/.*|DELETE \/groups\/:id\/requests\/mine)$/;
 const GROUP_SIGHT = [
   'GET /groups/:id',
   'GET /groups/:id/timeline',

@@ -10,11 +10,16 @@ export function pageRoutes(api: Api): void {
     '/pages/:name',
     {
       config: { access: 'public' },
-      schema: { summary: 'The help and privacy pages', params: z.object({ name: z.enum(['help', 'privacy', 'style.css']) }) },
+      schema: {
+        summary: 'The help and privacy pages',
+        params: z.object({ name: z.enum(['help', 'privacy', 'style.css']) }),
+      },
     },
     async ({ params: { name } }, reply) => {
       const file = TYPES[name] === 'text/html' ? `${name}.html` : name;
-      return reply.type(`${TYPES[name]}; charset=utf-8`).send(await readFile(serverFile(`data/pages/${file}`)));
+      return reply
+        .type(`${TYPES[name]}; charset=utf-8`)
+        .send(await readFile(serverFile(`data/pages/${file}`)));
     },
   );
 }

@@ -14,7 +14,12 @@ import type { Api } from '../http/api';
 import { userById } from '../people/queries';
 import type { Services } from '../services';
 
-async function sendPing(tx: Database, fromId: string, { toId, presetId }: Ping, sentAt: Date): Promise<number> {
+async function sendPing(
+  tx: Database,
+  fromId: string,
+  { toId, presetId }: Ping,
+  sentAt: Date,
+): Promise<number> {
   // Pings sent at once are counted one after another, and none slips past an unfriending.
   await lockPeople(tx, [fromId, toId]);
   if (!(await areFriends(tx, fromId, toId))) throw notFound('friend');
@@ -25,11 +30,22 @@ async function sendPing(tx: Database, fromId: string, { toId, presetId }: Ping, 
     .orderBy(desc(pings.sentAt))
     .limit(LIMITS.pingsPerDay);
   const { displayName } = await userById(tx, toId);
-  const left = pingsLeftAfterOneMore(latest.map((ping) => ping.sentAt), sentAt, displayName);
+  const left = pingsLeftAfterOneMore(
+    latest.map((ping) => ping.sentAt),
+    sentAt,
+    displayName,
+  );
 
   const [ping] = await tx.insert(pings).values({ fromId, toId, presetId, sentAt }).returning();
   await storeAlerts(tx, [
-    { userId: toId, friendId: fromId, type: 'ping', subjectId: ping!.id, detail: PING_WORDS[presetId], alertSwitch: 'pings' },
+    {
+      userId: toId,
+      friendId: fromId,
+      type: 'ping',
+      subjectId: ping!.id,
+      detail: PING_WORDS[presetId],
+      alertSwitch: 'pings',
+    },
   ]);
   return left;
 }
@@ -45,6 +61,8 @@ export function pingRoutes(api: Api, { db, now }: Services): void {
         response: { 200: z.object({ left: z.number() }) },
       },
     },
-    async ({ userId, body }) => ({ left: await inTransaction(db, (tx) => sendPing(tx, userId, body, now())) }),
+    async ({ userId, body }) => ({
+      left: await inTransaction(db, (tx) => sendPing(tx, userId, body, now())),
+    }),
   );
 }

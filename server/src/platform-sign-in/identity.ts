@@ -51,7 +51,10 @@ export function createIdentityChecker({
   apple,
   google,
 }: Settings): (attempt: PlatformSignIn, now: Date) => Promise<Identity> {
-  const audiences = { apple: [apple.clientId], google: Object.values(google.clientIds) };
+  const audiences: Record<Provider, (string | undefined)[]> = {
+    apple: [apple.clientId],
+    google: Object.values(google.clientIds),
+  };
   const keys = { apple: keysAt(apple.keysUrl, 'apple'), google: keysAt(google.keysUrl, 'google') };
 
   return async ({ provider, identityToken, nonce }, now) => {

@@ -28,7 +28,9 @@ async function link(tx: Database, identity: Identity): Promise<User> {
   const linked = await linkedUser(tx, identity);
   if (linked) return linked;
   const { provider, subject, email } = identity;
-  const user = email ? await userWithEmail(tx, email) : (await tx.insert(users).values(newUser(null)).returning())[0]!;
+  const user = email
+    ? await userWithEmail(tx, email)
+    : (await tx.insert(users).values(newUser(null)).returning())[0]!;
   await tx.insert(identities).values({ provider, subject, userId: user.id });
   return user;
 }

@@ -31,7 +31,8 @@ async function signedTransaction(token: string, root: X509Certificate): Promise<
 
   // Node does not list a certificate's extensions. This library is large, so it loads with the first receipt.
   const x509 = await import('@peculiar/x509');
-  const carries = ({ raw }: X509Certificate, mark: string): boolean => !!new x509.X509Certificate(raw).getExtension(mark);
+  const carries = ({ raw }: X509Certificate, mark: string): boolean =>
+    !!new x509.X509Certificate(raw).getExtension(mark);
   if (!carries(signer, STORE_SIGNER_MARK) || !carries(issuer, STORE_ISSUER_MARK)) return undefined;
 
   const { payload } = await compactVerify(token, signer.publicKey, { algorithms: ['ES256'] });
@@ -49,7 +50,8 @@ export function appStoreChecker(rootFile: Buffer, bundleId: string, environments
     if (!transaction) throw notGenuine('was not signed by the App Store');
     if (transaction.bundleId !== bundleId) throw notGenuine('is for another app');
     if (transaction.productId !== COLOURS_PRODUCT_ID) throw notGenuine('is for another product');
-    if (!environments.includes(transaction.environment)) throw notGenuine(`is from the store's ${transaction.environment} environment`);
+    if (!environments.includes(transaction.environment))
+      throw notGenuine(`is from the store's ${transaction.environment} environment`);
     return {
       transactionId: transaction.originalTransactionId,
       state: transaction.revocationDate ? 'refunded' : 'bought',

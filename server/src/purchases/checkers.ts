@@ -10,7 +10,12 @@ import type { ReceiptChecker } from './verdict';
 /** One for each store that this server honours. */
 export type ReceiptCheckers = Partial<Record<StoreName, ReceiptChecker>>;
 
-function fromFile(setting: string, kind: string, path: string, open: (file: Buffer) => ReceiptChecker): ReceiptChecker {
+function fromFile(
+  setting: string,
+  kind: string,
+  path: string,
+  open: (file: Buffer) => ReceiptChecker,
+): ReceiptChecker {
   try {
     return open(readFileSync(path));
   } catch {
@@ -18,7 +23,11 @@ function fromFile(setting: string, kind: string, path: string, open: (file: Buff
   }
 }
 
-const onTrust: ReceiptChecker = async (token, now) => ({ transactionId: hash('sha256', token), state: 'bought', verifiedAt: now });
+const onTrust: ReceiptChecker = async (token, now) => ({
+  transactionId: hash('sha256', token),
+  state: 'bought',
+  verifiedAt: now,
+});
 
 export function openReceiptCheckers({ production, appId, appStore, play }: Settings): ReceiptCheckers {
   const checkers: ReceiptCheckers = production ? {} : { local: onTrust };

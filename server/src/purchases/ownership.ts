@@ -15,7 +15,8 @@ import type { Services } from '../services';
 async function applyPurchases(tx: Database, { settings }: Services, userId: string): Promise<void> {
   await lockPeople(tx, [userId]);
   const honoured = settings.production ? ne(purchases.store, 'local') : undefined;
-  const plusOwned = (await tx.$count(purchases, and(eq(purchases.userId, userId), not(purchases.refunded), honoured))) > 0;
+  const plusOwned =
+    (await tx.$count(purchases, and(eq(purchases.userId, userId), not(purchases.refunded), honoured))) > 0;
   const keepsPair = plusOwned || colourPair((await userById(tx, userId)).colourPairId).free;
   await tx
     .update(users)
@@ -24,11 +25,20 @@ async function applyPurchases(tx: Database, { settings }: Services, userId: stri
 }
 
 /** Checks a receipt with its store and records it, once. Refuses unless it unlocks this person's colours. */
-export async function recordReceipt(services: Services, userId: string, { store, token }: Receipt): Promise<void> {
+export async function recordReceipt(
+  services: Services,
+  userId: string,
+  { store, token }: Receipt,
+): Promise<void> {
   const check = services.receiptCheckers[store];
-  if (!check) throw badInput('store_not_set_up', 'This server does not take purchases from that store.', 'store');
+  if (!check)
+    throw badInput('store_not_set_up', 'This server does not take purchases from that store.', 'store');
   const { transactionId, state, verifiedAt, acknowledge } = await check(token, services.now());
-  if (state === 'pending') throw conflict('purchase_pending', 'Your payment has not gone through yet. The colours unlock once it has.');
+  if (state === 'pending')
+    throw conflict(
+      'purchase_pending',
+      'Your payment has not gone through yet. The colours unlock once it has.',
+    );
 
   const recorded = await inTransaction(services.db, async (tx) => {
     const news = { refunded: state === 'refunded', verifiedAt };
@@ -38,16 +48,25 @@ export async function recordReceipt(services: Services, userId: string, { store,
       .onConflictDoUpdate({
         target: [purchases.store, purchases.transactionId],
         set: news,
-        setWhere: news.refunded ? lte(purchases.verifiedAt, verifiedAt) : lt(purchases.verifiedAt, verifiedAt),
+        setWhere: news.refunded
+          ? lte(purchases.verifiedAt, verifiedAt)
+          : lt(purchases.verifiedAt, verifiedAt),
       });
-    const [row] = await tx.select().from(purchases).where(and(eq(purchases.store, store), eq(purchases.transactionId, transactionId)));
+    const [row] = await tx
+      .select()
+      .from(purchases)
+      .where(and(eq(purchases.store, store), eq(purchases.transactionId, transactionId)));
     await applyPurchases(tx, services, row!.userId);
     return row!;
   });
 
-  if (recorded.refunded) throw conflict('purchase_refunded', 'That purchase was refunded, so it no longer unlocks the colours.');
+  if (recorded.refunded)
+    throw conflict('purchase_refunded', 'That purchase was refunded, so it no longer unlocks the colours.');
   if (recorded.userId !== userId)
-    throw conflict('receipt_taken', 'That purchase belongs to another account. Sign in to that one to use it.');
+    throw conflict(
+      'receipt_taken',
+      'That purchase belongs to another account. Sign in to that one to use it.',
+    );
   // The app acknowledges too, and so does the next restore.
   await acknowledge?.().catch((error) => logFailure('Acknowledging a purchase', error));
 }

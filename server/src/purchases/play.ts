@@ -35,7 +35,10 @@ async function bodyOf(response: Response): Promise<unknown> {
 export function playChecker(accountFile: Buffer, packageName: string, apiUrl: string): ReceiptChecker {
   const account = accountSchema.parse(JSON.parse(accountFile.toString()));
   const key = createPrivateKey(account.private_key);
-  const tokens = new URL(`/androidpublisher/v3/applications/${packageName}/purchases/products/${COLOURS_PRODUCT_ID}/tokens/`, apiUrl);
+  const tokens = new URL(
+    `/androidpublisher/v3/applications/${packageName}/purchases/products/${COLOURS_PRODUCT_ID}/tokens/`,
+    apiUrl,
+  );
 
   async function authorisation(): Promise<Record<string, string>> {
     const assertion = await new SignJWT({ scope: SCOPE, iss: account.client_email, aud: account.token_uri })
@@ -43,7 +46,10 @@ export function playChecker(accountFile: Buffer, packageName: string, apiUrl: st
       .setIssuedAt()
       .setExpirationTime('10m')
       .sign(key);
-    const body = new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion });
+    const body = new URLSearchParams({
+      grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
+      assertion,
+    });
     const grant = grantSchema.parse(await bodyOf(await call(account.token_uri, { method: 'POST', body })));
     return { authorization: `Bearer ${grant.access_token}` };
   }
@@ -60,7 +66,13 @@ export function playChecker(accountFile: Buffer, packageName: string, apiUrl: st
     // Play refunds a purchase that nobody acknowledges within three days.
     async function acknowledge(): Promise<void> {
       if (purchase.acknowledgementState === 1) return;
-      await bodyOf(await call(`${url}:acknowledge`, { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: '{}' }));
+      await bodyOf(
+        await call(`${url}:acknowledge`, {
+          method: 'POST',
+          headers: { ...headers, 'content-type': 'application/json' },
+          body: '{}',
+        }),
+      );
     }
     return { transactionId: token, state: STATES[purchase.purchaseState], verifiedAt: now, acknowledge };
   };

@@ -27,7 +27,10 @@ export function purchaseRoutes(api: Api, services: Services): void {
 
   api.post(
     '/purchases',
-    { config, schema: { summary: 'Verify and record a receipt for the colour pairs', body: receiptSchema, response } },
+    {
+      config,
+      schema: { summary: 'Verify and record a receipt for the colour pairs', body: receiptSchema, response },
+    },
     async ({ userId, body }) => {
       await spend(services, 'receipts', userId);
       await recordReceipt(services, userId, body);

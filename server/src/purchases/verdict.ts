@@ -13,4 +13,5 @@ export interface Verdict {
 /** Refuses a receipt that is not genuine. */
 export type ReceiptChecker = (token: string, now: Date) => Promise<Verdict>;
 
-export const notGenuine = (why: string): Refusal => badInput('receipt_invalid', `That receipt ${why}.`, 'token');
+export const notGenuine = (why: string): Refusal =>
+  badInput('receipt_invalid', `That receipt ${why}.`, 'token');

@@ -71,8 +71,8 @@ export async function startStores() {
     down: false,
     purchases: new Map<string, { purchaseState: number; acknowledgementState: number }>(),
   };
-  function playToken(purchaseState = 0) {
-    const token = `play.${randomUUID()}`;
+  /** Makes a purchase, or changes the state of one: 0 bought, 1 refunded, 2 pending. */
+  function playToken(purchaseState = 0, token = `play.${randomUUID()}`) {
     play.purchases.set(token, { purchaseState, acknowledgementState: 0 });
     return token;
   }

@@ -20,19 +20,19 @@ export function formServer() {
   return app;
 }
 
-/** Stands in for both providers: a key set, and an OpenID sign-in that approves whoever `user` says. */
+/** Stands in for both providers: a key set, and an OpenID sign-in that approves the address in `as` or `state.user`. */
 export async function startIdentityProvider() {
   const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const jwk = { ...(await exportJWK(publicKey)), kid: 'one', alg: 'RS256', use: 'sig' };
-  const state = { user: {} as Record<string, unknown>, down: false };
+  const state = { user: '', down: false };
   const grants = new Map<string, Record<string, string>>();
 
   function sign(claims: Record<string, unknown>, { now = new Date(), key = privateKey, alg = 'RS256' } = {}) {
     const iat = Math.floor(now.getTime() / 1000);
     return new SignJWT({ iat, exp: iat + 600, ...claims }).setProtectedHeader({ alg, kid: 'one' }).sign(key);
   }
-  const googleToken = ({ client_id, nonce }: Record<string, string>) =>
-    sign({ iss: ISSUERS.google, aud: client_id, nonce, ...state.user });
+  const googleToken = ({ client_id, nonce, as = state.user }: Record<string, string>) =>
+    sign({ iss: ISSUERS.google, aud: client_id, nonce, sub: as, email: as, email_verified: true });
 
   const app = formServer();
   app.get('/keys', (_, reply) => (state.down ? reply.code(500).send() : { keys: [jwk] }));

@@ -88,6 +88,7 @@ export async function personWithEverything(server: TestServer) {
     'proposals:id': ids(proposals),
     'festivals:id': ['sao-joao-2027'],
     'places:id': [CITY.lisbon],
+    'pages:name': ['help'],
     userId: [owner.id],
     requestId: requestIds,
     handle: [owner.handle],
@@ -114,7 +115,7 @@ export async function personWithEverything(server: TestServer) {
       alertSwitches: { pings: false },
     },
     'PUT /me/photo': { base64: picture.toString('base64') },
-    'POST /purchases': { store: 'local', receipt: 'receipt' },
+    'POST /purchases': { store: 'local', token: 'receipt' },
     'POST /notifications/read': {
       ids: ids(await owner.alerts('joinRequest')),
       upTo: '2100-01-01T00:00:00.000Z',
