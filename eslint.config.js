@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'checks/**'];
 
 const mayNotImport = (files, group) => ({
   files,
