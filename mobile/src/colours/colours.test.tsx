@@ -3,10 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { COLOURS_PRODUCT_ID as productId } from '@timeline/core/purchases/schemas';
 import * as Store from 'expo-iap';
 import { Platform } from 'react-native';
+import { forgetSession } from '@/auth/session';
 import { openApp, press } from '@/testing/app';
 import { network } from '@/testing/network';
 import { fromStandIn, person } from '@/testing/people';
 
+// Jest's preset poses as Expo Go, which has no billing.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-iap', () => {
   const listening = () => jest.fn(() => ({ remove: () => {} }));
   return {
@@ -94,6 +97,7 @@ test('restore on a new install reads the receipt from the store, for one account
   await waitFor(() => expect(locked()).toBe(0));
   app.unmount();
 
+  await forgetSession();
   await openApp(ben, '/settings/colours');
   await waitFor(() => expect(locked()).toBe(24));
   await press('Restore purchase');

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openApp, press, type } from '@/testing/app';
+import { layOutGrid } from '@/testing/grid';
 import { befriend, person, savePlan } from '@/testing/people';
 import { currentDay } from '@/utils/use-today';
 
@@ -20,10 +21,7 @@ const tapAt = (strip, locationX) =>
 
 async function openTimeline(viewer) {
   await openApp(viewer);
-  fireEvent(await screen.findByTestId('grid-frame'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 500 } },
-  });
-  await screen.findByTestId('own-row');
+  await layOutGrid();
 }
 
 async function circle() {
