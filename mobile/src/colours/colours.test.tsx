@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { COLOURS_PRODUCT_ID as productId } from '@timeline/core/purchases/schemas';
 import * as Store from 'expo-iap';
 import { Platform } from 'react-native';
-import { forgetSession } from '@/auth/session';
 import { openApp, press } from '@/testing/app';
 import { network } from '@/testing/network';
 import { fromStandIn, person } from '@/testing/people';
@@ -87,17 +86,21 @@ test('buying unlocks the 24 pairs and wears the one tried on, and a refund seen 
   expect(await screen.findByRole('radio', { name: 'Navy' })).toBeChecked();
 });
 
-test('restore on a new install reads the receipt from the store, for one account only', async () => {
-  const [ana, ben, { token }] = await Promise.all([person(), person(), newPurchase()]);
-  const app = await openApp(ana, '/settings/colours');
+test('restore on a new install reads the receipt from the store', async () => {
+  const [ana, { token }] = await Promise.all([person(), newPurchase()]);
+  await openApp(ana, '/settings/colours');
   await press('Restore purchase');
   await screen.findByText('There is no purchase to restore for this account.');
   holds(token);
   await press('Restore purchase');
+  await screen.findByText('All colour pairs are unlocked');
   await waitFor(() => expect(locked()).toBe(0));
-  app.unmount();
+});
 
-  await forgetSession();
+test('a receipt that another account has used unlocks nothing', async () => {
+  const [ana, ben, { token }] = await Promise.all([person(), person(), newPurchase()]);
+  await ana.post('/purchases', { store: Platform.OS === 'ios' ? 'apple' : 'google', token });
+  holds(token);
   await openApp(ben, '/settings/colours');
   await waitFor(() => expect(locked()).toBe(24));
   await press('Restore purchase');

@@ -71,11 +71,9 @@ if (Platform.OS === 'ios')
     await screen.findByText(/^That sign-in did not finish/);
 
     const claims = { iss: 'https://appleid.apple.com', aud: 'app.friendstimeline', sub: randomUUID() };
-    jest
-      .mocked(signInAsync)
-      .mockImplementation(async ({ nonce }) => ({
-        identityToken: await fromStandIn('identityToken', { ...claims, nonce }),
-      }));
+    jest.mocked(signInAsync).mockImplementation(async ({ nonce }) => ({
+      identityToken: await fromStandIn('identityToken', { ...claims, nonce }),
+    }));
     fireEvent.press(screen.getByTestId('apple-button'));
     expect(await screen.findByLabelText('Handle')).toBeOnTheScreen();
   });
