@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, noonOn } from '@timeline/core/days';
 import * as outlook from '@timeline/core/plans/outlook';
 import { Platform } from 'react-native';
-import { setReachable } from '@/api/reachability';
 import { keysUnder } from '@/offline/storage';
 import { answerConfirm, openApp, pickCity, pickMoment, press, type } from '@/testing/app';
-import { network } from '@/testing/network';
+import { goOffline, network } from '@/testing/network';
 import { befriend, person, placeIdOf, savePlan } from '@/testing/people';
 import { currentDay } from '@/utils/use-today';
 
@@ -77,8 +76,7 @@ test('offline, a trip waits as pending and goes by itself later', async () => {
   const ana = await person();
   await openApp(ana, await newTrip(ana, 'Oslo'));
   await screen.findByText(/No tips for Oslo/);
-  network.offline = true;
-  act(() => setReachable(false));
+  await goOffline();
   await press('Save trip');
   expect(await screen.findAllByText(/^Offline · 1 change waiting/)).not.toHaveLength(0);
   expect(await tripsOf(ana)).toEqual([]);

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { addDays } from '@timeline/core/days';
 import { setStringAsync } from 'expo-clipboard';
-import { setReachable } from '@/api/reachability';
 import { syncNow } from '@/offline/sync';
 import { answerConfirm, openApp, pickCity, press, type } from '@/testing/app';
-import { network } from '@/testing/network';
+import { goOffline, network } from '@/testing/network';
 import { befriend, person, savePlan } from '@/testing/people';
 import { currentDay } from '@/utils/use-today';
 
@@ -108,8 +107,7 @@ test('a list pasted offline is reviewed, waits, and is sent later', async () => 
   expect(await screen.findByText(/hidden from some friends/)).toBeOnTheScreen();
   await press('Same as “Pastéis de Belém”?');
 
-  network.offline = true;
-  act(() => setReachable(false));
+  await goOffline();
   await press('Add 3 tips');
   expect(await screen.findByText('Correct or untick “Zé” first.')).toBeOnTheScreen();
   await press(/^Zé/, 'checkbox');
