@@ -1,7 +1,7 @@
 import type { Span } from '../spans';
 import type { RangedTimeline } from '../timeline/merge';
 import { circleAsSeen } from '../visibility/circle';
-import type { PlanFacts } from '../visibility/stays';
+import { type PlanFacts, staysOf } from '../visibility/stays';
 
 const COUNTRIES = { DE: 'Germany', PT: 'Portugal', NO: 'Norway', MX: 'Mexico' };
 const CITIES = {
@@ -43,7 +43,10 @@ export function timelineOf(
 ): RangedTimeline {
   const [viewer, ...friends] = Object.entries(people).map(([name, entries]) => ({
     person: { id: name, displayName: name, colourPairId: 'navy', photoUrl: null },
-    plans: entries.map((entry, index) => planOf(name, entry, index)),
+    stays: staysOf(
+      entries.map((entry, index) => planOf(name, entry, index)),
+      range,
+    ),
   }));
   const bond = {
     viewerId: viewer!.person.id,
@@ -58,5 +61,5 @@ export function timelineOf(
     name,
     { id: name, name, region: null, country: COUNTRIES[countryCode], countryCode, lat: 0, lng: 0 },
   ]);
-  return { ...circleAsSeen({ range, viewer: viewer!, others }), places: Object.fromEntries(places), range };
+  return { ...circleAsSeen({ viewer: viewer!, others }), places: Object.fromEntries(places), range };
 }

@@ -1,31 +1,28 @@
 import type { Person } from '../people/schemas';
-import type { Span } from '../spans';
 import type { Crossing, Row } from '../timeline/schemas';
 import { type Bond, ownSegments, sightOf } from './sight';
-import { type PlanFacts, staysOf } from './stays';
+import type { Stay } from './stays';
 
 export interface Traveller {
   person: Person;
-  plans: PlanFacts[];
+  stays: readonly Stay[];
 }
 
-/** A viewer and other people, with their true plans through `range`. It must never leave the server unfiltered. */
+/** A viewer and other people, and where they truly are on the same run of days. It must never leave the server unfiltered. */
 export interface Circle {
-  range: Span;
   viewer: Traveller;
   others: (Traveller & { bond: Bond })[];
 }
 
 /** The viewer's row, then one for everyone else, as the viewer may see them. */
 export function circleAsSeen(
-  { range, viewer, others }: Circle,
+  { viewer, others }: Circle,
   groupId?: string,
 ): { rows: Row[]; crossings: Crossing[] } {
-  const viewerStays = staysOf(viewer.plans, range);
-  const rows: Row[] = [{ user: viewer.person, segments: ownSegments(viewerStays, groupId) }];
+  const rows: Row[] = [{ user: viewer.person, segments: ownSegments(viewer.stays, groupId) }];
   const crossings: Crossing[] = [];
-  for (const { person, plans, bond } of others) {
-    const sight = sightOf(viewerStays, staysOf(plans, range), bond, groupId);
+  for (const { person, stays, bond } of others) {
+    const sight = sightOf(viewer.stays, stays, bond, groupId);
     rows.push({ user: person, segments: sight.segments });
     crossings.push(...sight.crossings);
   }

@@ -5,7 +5,7 @@ import { sightOn, truePlanOn } from '../testing/day-by-day';
 import { DAYS, planDetails, RANGE, SEEDED, worlds } from '../testing/worlds';
 import { seenPlan } from './seen-plan';
 import { ownSegments, reversed, sightOf } from './sight';
-import { staysOf } from './stays';
+import { staysOf, staysWithin } from './stays';
 
 const see = ({ viewerPlans, ownerPlans, bond }, range = RANGE, tab?) =>
   sightOf(staysOf(viewerPlans, range), staysOf(ownerPlans, range), bond, tab);
@@ -87,4 +87,16 @@ test('changing a plan that the viewer cannot see, other than its kind and dates,
     SEEDED,
   );
   expect(compared).toBeGreaterThan(500);
+});
+
+test('stays cut from all time are the stays of that range', () => {
+  const day = fc.constantFrom(...DAYS);
+  fc.assert(
+    fc.property(worlds, day, day, ({ ownerPlans }, one, other) => {
+      const [startDate, endDate] = [one, other].sort();
+      const range = { startDate, endDate };
+      expect(staysWithin(staysOf(ownerPlans, ALL_TIME), range)).toEqual(staysOf(ownerPlans, range));
+    }),
+    SEEDED,
+  );
 });

@@ -1,7 +1,7 @@
 import { addDays, type Day, LAST_DAY } from '../days';
 import { chaptersOf, isChapter } from '../plans/chapters';
 import type { Plan } from '../plans/schemas';
-import { byStartDate, type Span } from '../spans';
+import { byStartDate, overlaps, sharedSpan, type Span } from '../spans';
 
 /** The parts of a plan that decide where its owner is and who may know. */
 export type PlanFacts = Pick<
@@ -38,6 +38,14 @@ export function staysOf(plans: readonly PlanFacts[], range: Span): Stay[] {
     if (endDate >= range.endDate) return stays;
     day = addDays(endDate, 1);
   }
+}
+
+/** The same as `staysOf` through `range`, cut from the stays of a wider one. */
+export function staysWithin(stays: readonly Stay[], range: Span): Stay[] {
+  const within = stays.filter((stay) => overlaps(stay, range));
+  for (const edge of within.length > 0 ? [0, within.length - 1] : [])
+    within[edge] = { ...within[edge]!, ...sharedSpan(within[edge]!, range) };
+  return within;
 }
 
 const earlier = (a: Day, b: Day): Day => (a < b ? a : b);

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { wakeApps } from '../alerts/waiting-apps';
-import { lockPersonAndFriendships } from '../crossings/locks';
-import { rateCounts, signInCodes, users } from '../db/schema';
+import { lockPeople, lockPersonAndFriendships } from '../crossings/locks';
+import { plans, rateCounts, signInCodes, users } from '../db/schema';
 import { inTransaction } from '../db/transaction';
 import { leaveAllGroups } from '../groups/membership';
 import type { Services } from '../services';
@@ -9,6 +9,10 @@ import type { Services } from '../services';
 /** Removes an account at once and whole. Whatever has a foreign key to the user goes with that row; the rest is here. */
 export function deleteAccount({ db, keyedHash }: Services, userId: string): Promise<void> {
   return inTransaction(db, async (tx) => {
+    const namesThem = sql`selected_ids || hidden_from || shown_to <> '{}'
+      and selected_ids || hidden_from || shown_to @> array[${userId}::uuid]`;
+    const owners = await tx.selectDistinct({ id: plans.ownerId }).from(plans).where(namesThem);
+    await lockPeople(tx, [userId, ...owners.map(({ id }) => id)]);
     await lockPersonAndFriendships(tx, userId);
     await leaveAllGroups(tx, userId);
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
@@ -19,8 +23,7 @@ export function deleteAccount({ db, keyedHash }: Services, userId: string): Prom
         selected_ids = array_remove(selected_ids, ${userId}::uuid),
         hidden_from = array_remove(hidden_from, ${userId}::uuid),
         shown_to = array_remove(shown_to, ${userId}::uuid)
-      where selected_ids || hidden_from || shown_to <> '{}'
-        and selected_ids || hidden_from || shown_to @> array[${userId}::uuid]`);
+      where ${namesThem}`);
 
     const emailHash = user?.email && keyedHash(user.email);
     if (emailHash) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));

@@ -86,7 +86,7 @@ async function trimmedRows(services: Services, id: string): Promise<Record<strin
 /** Everything that the server holds of a person, and nothing of their friends' plans. */
 export async function exportAccount(services: Services, userId: string): Promise<Record<string, unknown>> {
   const { db, gazetteer, now } = services;
-  const { photoId: _, ...profile } = await userById(db, userId);
+  const { photoId: _photo, plansStamp: _stamp, ...profile } = await userById(db, userId);
   const [photo] = await db
     .select({ full: table.photos.full })
     .from(table.photos)

@@ -11,8 +11,8 @@ export async function tableNames(db: Database): Promise<string[]> {
   return tables.map(({ name }) => name);
 }
 
-/** Lets `load` fill tables in any order. Every foreign key is checked as it is put back. Needs a transaction. */
-export async function withoutForeignKeys(tx: Database, load: () => Promise<void>): Promise<void> {
+/** Lets `load` fill tables in any order, with no trigger changing them. Every foreign key is checked as it is put back. Needs a transaction. */
+export async function withoutKeysOrTriggers(tx: Database, load: () => Promise<void>): Promise<void> {
   const keys = await tx
     .select({
       drop: sql<string>`format('alter table %s drop constraint %I', conrelid::regclass, conname)`,
@@ -20,8 +20,11 @@ export async function withoutForeignKeys(tx: Database, load: () => Promise<void>
     })
     .from(sql`pg_constraint`)
     .where(sql`contype = 'f' and connamespace = 'public'::regnamespace`);
+  const tables = (await tableNames(tx)).map(sql.identifier);
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
+  for (const table of tables) await tx.execute(sql`alter table ${table} disable trigger user`);
   await tx.execute(sql`set constraints all immediate`);
   await load();
+  for (const table of tables) await tx.execute(sql`alter table ${table} enable trigger user`);
   for (const { add } of keys) await tx.execute(sql.raw(add));
 }

@@ -7,7 +7,7 @@ import { knownMigrations, migrateDatabase, migrateTo } from '../db/migrate';
 import { users } from '../db/schema';
 import { type Database, openStore, type StoreLocation } from '../db/store';
 import { OperatorError } from '../operator-error';
-import { withoutForeignKeys } from './catalogue';
+import { withoutKeysOrTriggers } from './catalogue';
 import { type Header, headerSchema, readRowLine } from './format';
 
 const BATCH_CHARACTERS = 2_000_000;
@@ -82,7 +82,7 @@ export async function restore(file: string, location: StoreLocation): Promise<vo
         );
       }
       await tx.execute(sql`truncate ${tables}`);
-      await withoutForeignKeys(tx, () => loadRows(tx, lines));
+      await withoutKeysOrTriggers(tx, () => loadRows(tx, lines));
     });
     await migrateDatabase(db);
     await db.execute(sql`analyze`);

@@ -16,7 +16,7 @@ export async function alertCrossings(
   spansBefore: Map<string, Span[]>,
 ): Promise<void> {
   const plans = new Map(
-    [viewer, ...others].flatMap((traveller) => traveller.plans.map((plan) => [plan.id, plan])),
+    [viewer, ...others].flatMap((traveller) => traveller.stays.map(({ plan }) => [plan.id, plan])),
   );
   const alerts: NewAlert[] = [];
   const disclosures: Disclosure[] = [];

@@ -7,7 +7,7 @@ import type { Database } from '../db/store';
 
 const lockUsers = statement<{ ids: string[] }>(
   'lock_people',
-  (value) => sql`select from users where id = any(${value('ids')}::uuid[]) order by id for no key update`,
+  (value) => sql`select from users where id = any(${value('ids', 'uuid[]')}) order by id for no key update`,
 );
 
 const lockFriendships = statement<{ id: string }>(

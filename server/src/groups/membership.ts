@@ -29,8 +29,10 @@ export function changeMembership(
 ): Promise<void> {
   return inTransaction(services.db, async (tx) => {
     await lockPersonAndFriendships(tx, personId);
-    await change(tx, await lockGroup(tx, groupId));
-    await refreshCrossings(tx, services, personId);
+    const group = await lockGroup(tx, groupId);
+    await change(tx, group);
+    const friendIds = group.members.map(({ id }) => id).filter((id) => id !== personId);
+    await refreshCrossings(tx, services, personId, { friendIds });
   });
 }
 

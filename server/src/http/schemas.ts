@@ -1,5 +1,4 @@
 import { badInput, type Refusal } from '@timeline/core/refusal';
-import buildSerialiser, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
@@ -15,7 +14,7 @@ function refusalOf({ issues: [issue] }: z.ZodError): Refusal {
   );
 }
 
-/** Zod checks what comes in. What goes out is written by a compiled serialiser, which drops any field its schema lacks. */
+/** Zod checks what comes in, and drops from what goes out any field that its schema lacks. */
 export function useSchemas(api: FastifyInstance): void {
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
     const { data: value, error } = schema.safeParse(data);
@@ -23,11 +22,8 @@ export function useSchemas(api: FastifyInstance): void {
   });
 
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let serialise: ((data: unknown) => string) | undefined;
-    return (data) =>
-      (serialise ??= buildSerialiser(
-        z.toJSONSchema(schema, { target: 'openapi-3.0', io: 'input' }) as Schema,
-      ))(data);
+    let compiled: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
   });
 
   // Encoded once here, not again for each of the ETag, the length and the compression.

@@ -9,8 +9,9 @@ export function requirePlace(gazetteer: Gazetteer, id: string, field = 'placeId'
   return place;
 }
 
-export function placesNamedBy(gazetteer: Gazetteer, items: Iterable<{ placeId: string }>): PlacesById {
+export function placesNamedBy(gazetteer: Gazetteer, ...lists: Iterable<{ placeId: string }>[]): PlacesById {
   const places = new Map<string, Place>();
-  for (const { placeId } of items) if (!places.has(placeId)) places.set(placeId, gazetteer.find(placeId)!);
+  for (const list of lists)
+    for (const { placeId } of list) if (!places.has(placeId)) places.set(placeId, gazetteer.find(placeId)!);
   return Object.fromEntries(places);
 }

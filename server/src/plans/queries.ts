@@ -56,8 +56,8 @@ const selectSurroundings = statement<
       ${plansWhere(sql`owner_id = ${value('ownerId')} and (id = ${value('id')} or kind = 'chapter'
         or (start_date <= ${value('endDate')}::date and end_date >= ${value('startDate')}::date))`)} as plans,
       (select count(*)::int from plans where owner_id = ${value('ownerId')}) as count,
-      to_json(array(select id from plans where id = any(${value('ids')}::uuid[])
-        union all select id from deleted_plans where id = any(${value('ids')}::uuid[]))) as "usedIds"`,
+      to_json(array(select id from plans where id = any(${value('ids', 'uuid[]')})
+        union all select id from deleted_plans where id = any(${value('ids', 'uuid[]')}))) as "usedIds"`,
 );
 
 export async function surroundingsOf(
@@ -74,7 +74,7 @@ export async function surroundingsOf(
 const write = statement<{ changed: string; goneIds: string[] }, { id: string }>(
   'write_plans',
   (value) => sql`
-    with gone as (delete from plans where id = any(${value('goneIds')}::uuid[]) returning id, owner_id),
+    with gone as (delete from plans where id = any(${value('goneIds', 'uuid[]')}) returning id, owner_id),
     remembered as (insert into deleted_plans table gone)
     insert into plans (${listed(COLUMNS.map(([field]) => columnName(field)))})
     select * from json_to_recordset(${value('changed')}::json)

@@ -14,8 +14,5 @@ export const withPlaces = (
 ): Timeline => ({
   rows,
   crossings,
-  places: placesNamedBy(
-    gazetteer,
-    rows.flatMap((row) => row.segments),
-  ),
+  places: placesNamedBy(gazetteer, ...rows.map((row) => row.segments)),
 });

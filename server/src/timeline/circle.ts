@@ -1,12 +1,12 @@
-import type { Audience, PlanKind } from '@timeline/core/plans/schemas';
 import { notFound } from '@timeline/core/refusal';
 import type { Span } from '@timeline/core/spans';
 import type { Circle } from '@timeline/core/visibility/circle';
-import type { PlanFacts } from '@timeline/core/visibility/stays';
+import { staysWithin } from '@timeline/core/visibility/stays';
 import { sql } from 'drizzle-orm';
 import { statement } from '../db/statement';
 import type { Database } from '../db/store';
 import { personOf } from '../people/queries';
+import { type Itinerary, PACKED_PLANS, recallItinerary, rememberItinerary } from './itineraries';
 
 type Ids = readonly string[];
 type PackedPerson = [
@@ -14,6 +14,7 @@ type PackedPerson = [
   displayName: string,
   colourPairId: string,
   photoId: string | null,
+  stamp: string,
   plans: string | null,
 ];
 
@@ -26,24 +27,24 @@ interface PackedCircle {
   groupmates: Record<string, Ids> | null;
 }
 
-type Values = { viewerId: string; personIds: Ids | null; startDate: string; endDate: string };
+type Values = {
+  viewerId: string;
+  personIds: Ids | null;
+  /** Plans come for everyone else. When null, they come only for someone whom this transaction has just changed. */
+  knownStamps: Ids | null;
+};
 
-// One row of a few JSON values, with each person's plans as one delimited string: building and decoding
-// a row or a JSON object for every plan takes several times as long. No packed field can hold a delimiter.
 const packedCircle = statement<Values, PackedCircle>(
   'circle',
   (value) => sql`
     with me as (select ${value('viewerId')}::uuid as id),
     mine as (select array(select friend_id from friend_links where user_id = (table me)) as friends),
-    chosen as (select coalesce(${value('personIds')}::uuid[], (select friends from mine)) || (table me) as ids)
+    chosen as (select coalesce(${value('personIds', 'uuid[]')}, (select friends from mine)) || (table me) as ids)
     select
-      (select json_agg(json_build_array(id, display_name, colour_pair_id, photo_id, (
-        select string_agg(concat_ws(' ', id, kind, place_id, country_code, audience, start_date, coalesce(end_date::text, ''),
-          case when audience = 'selected' or hidden_from <> '{}' or shown_to <> '{}'
-            then concat_ws(' ', selected_ids, group_ids, hidden_from, shown_to) end), ';')
-        from plans
-        where owner_id = users.id and start_date <= ${value('endDate')}::date
-          and (end_date is null or end_date >= ${value('startDate')}::date))) order by id)
+      (select json_agg(json_build_array(id, display_name, colour_pair_id, photo_id, plans_stamp,
+        case when xmin = pg_current_xact_id_if_assigned()::xid
+          or ${value('knownStamps', 'uuid[]')} is not null and plans_stamp not in (select unnest(${value('knownStamps', 'uuid[]')}))
+        then ${PACKED_PLANS} end) order by id)
        from users where id = any((table chosen)::uuid[])) as people,
       to_json((select friends from mine)) as friends,
       (select json_agg(case when owner_id = (table me) then person_id else owner_id end)
@@ -56,30 +57,30 @@ const packedCircle = statement<Values, PackedCircle>(
         where own.user_id = (table me) group by theirs.user_id) shared) as groupmates`,
 );
 
-const NONE: Ids = [];
-const idsIn = (literal: string | undefined): Ids =>
-  literal && literal !== '{}' ? literal.slice(1, -1).split(',') : NONE;
-
-function unpackPlan(packed: string): PlanFacts {
-  const [id, kind, placeId, countryCode, audience, startDate, endDate, selected, groups, hidden, shown] =
-    packed.split(' ');
-  return {
-    id: id!,
-    kind: kind as PlanKind,
-    placeId: placeId!,
-    countryCode: countryCode!,
-    audience: audience as Audience,
-    startDate: startDate!,
-    endDate: endDate || null,
-    selectedIds: idsIn(selected),
-    groupIds: idsIn(groups),
-    hiddenFrom: idsIn(hidden),
-    shownTo: idsIn(shown),
-  };
+/**
+ * One query when everyone's plans are remembered. Otherwise the whole of it runs once more, with the
+ * missing plans, so that plans and ties always come from the same moment.
+ */
+async function readCircle(
+  db: Database,
+  who: Omit<Values, 'knownStamps'>,
+  known?: ReadonlyMap<string, Itinerary>,
+): Promise<PackedCircle & { itineraries: ReadonlyMap<string, Itinerary> }> {
+  const packed = (await packedCircle(db, { ...who, knownStamps: known ? [...known.keys()] : null }))[0]!;
+  const itineraries = new Map<string, Itinerary>();
+  for (const [id, , , , stamp, plans] of packed.people ?? []) {
+    const itinerary =
+      plans === null
+        ? (known?.get(stamp) ?? recallItinerary(id, stamp))
+        : rememberItinerary(id, stamp, plans);
+    if (itinerary) itineraries.set(stamp, itinerary);
+  }
+  const isWhole = known || itineraries.size === (packed.people?.length ?? 0);
+  return isWhole ? { ...packed, itineraries } : readCircle(db, who, itineraries);
 }
 
 /**
- * The viewer and their friends, or else the people named, with true plans through `range`, in one query.
+ * The viewer and their friends, or else the people named, with where they truly are through `range`.
  * Only what `core/visibility` makes of it may be sent to anyone.
  */
 export async function loadCircle(
@@ -88,16 +89,18 @@ export async function loadCircle(
   range: Span,
   personIds?: Ids,
 ): Promise<Circle> {
-  const [packed] = await packedCircle(db, { viewerId, personIds: personIds ?? null, ...range });
-  const { people, groupmates, ...ties } = packed!;
+  const { people, groupmates, itineraries, ...ties } = await readCircle(db, {
+    viewerId,
+    personIds: personIds ?? null,
+  });
   const friends = new Set(ties.friends);
   const blocked = new Set(ties.blocked);
   const hiding = new Set(ties.hiding);
   const hidden = new Set(ties.hidden);
 
-  const travellers = (people ?? []).map(([id, displayName, colourPairId, photoId, plans]) => ({
+  const travellers = (people ?? []).map(([id, displayName, colourPairId, photoId, stamp]) => ({
     person: personOf({ id, displayName, colourPairId, photoId: blocked.has(id) ? null : photoId }),
-    plans: plans ? plans.split(';').map(unpackPlan) : [],
+    stays: staysWithin(itineraries.get(stamp)!.stays, range),
     bond: {
       viewerId,
       ownerId: id,
@@ -105,10 +108,10 @@ export async function loadCircle(
       blocked: blocked.has(id),
       ownerHides: hiding.has(id),
       viewerHides: hidden.has(id),
-      sharedGroupIds: groupmates?.[id] ?? NONE,
+      sharedGroupIds: groupmates?.[id] ?? [],
     },
   }));
   const viewer = travellers.find(({ person }) => person.id === viewerId);
   if (!viewer) throw notFound('account');
-  return { range, viewer, others: travellers.filter((traveller) => traveller !== viewer) };
+  return { viewer, others: travellers.filter((traveller) => traveller !== viewer) };
 }

@@ -27,11 +27,10 @@ export function timelineRoutes(api: Api, { db, gazetteer }: Services): void {
       schema: { summary: 'Your row exactly as this friend gets it', params: userIdParams, ...shapes },
     },
     async ({ userId, params, query }) => {
-      const { range, viewer, others } = await loadCircle(db, userId, rangeOf(query), [params.userId]);
+      const { viewer, others } = await loadCircle(db, userId, rangeOf(query), [params.userId]);
       const [friend] = others;
       if (!friend?.bond.friends) throw notFound('friend');
       const { rows } = circleAsSeen({
-        range,
         viewer: friend,
         others: [{ ...viewer, bond: reversed(friend.bond) }],
       });

@@ -22,7 +22,10 @@ export const crossings = pgTable(
     endDate: date().notNull(),
     spans: jsonb().$type<Span[]>().notNull(),
   },
-  (table) => [index('crossings_user_a').on(table.userA), index('crossings_user_b').on(table.userB)],
+  (table) => [
+    index('crossings_user_a').on(table.userA, table.endDate, table.startDate),
+    index('crossings_user_b').on(table.userB, table.endDate, table.startDate),
+  ],
 );
 
 /** Every day of a crossing-only plan that a friend has been shown. It outlives the crossing and the plan. */

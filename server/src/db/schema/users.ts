@@ -20,6 +20,8 @@ export const users = pgTable('users', {
     .notNull()
     .default({ cityCrossings: true, countryCrossings: true, pings: true, requests: true, groupTrips: true }),
   createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
+  /** A trigger draws a new one whenever their plans change. It would betray a hidden edit, so it is never sent. */
+  plansStamp: uuid().notNull().defaultRandom(),
 });
 
 export const photos = pgTable('photos', {
