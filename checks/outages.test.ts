@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { plans } from '../server/src/db/schema';
 import { openStore } from '../server/src/db/store';
 import { freePort } from '../server/src/testing/free-port';
+import { startMailServer } from '../server/src/testing/mail-server';
 import { startPostgres } from '../server/src/testing/postgres';
 import { befriend, clientOf, createPerson, placeIdOf } from '../server/src/testing/remote-people';
 import { temporaryFolder } from '../server/src/testing/temporary-folder';
@@ -37,16 +36,9 @@ test('a mail server that is down or silent gives a clear error, and sign-in work
   expect(await visitor.send('POST', '/auth/code', { email })).toMatchObject(cannotMail);
   await once(silent.close(), 'close');
 
-  const inbox = [];
-  const mail = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (message, _session, done) => text(message).then((body) => done(null, inbox.push(body))),
-  });
-  await once(mail.listen(port, '127.0.0.1'), 'listening');
-  onTestFinished(() => mail.close());
+  const { inbox } = await startMailServer({ port });
   await visitor.post('/auth/code', { email });
-  const [, code] = /code is (\d{6})/.exec(inbox[0]);
+  const [, code] = /code is (\d{6})/.exec(inbox[0].text);
   expect(await visitor.post('/auth/verify', { email, code })).toMatchObject({ token: expect.any(String) });
   for (const secret of [email, code]) expect(server.output()).not.toContain(secret);
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { sessions, signInCodes } from '../db/schema';
 import { ALLOWANCES } from '../limits/allowances';
+import { freePort } from '../testing/free-port';
+import { startMailServer } from '../testing/mail-server';
 import { CITY, startTestServer } from '../testing/server';
 
 let server, email, visitor;
@@ -90,19 +90,7 @@ test('the web’s cookie is out of scripts’ reach and works only with a header
 });
 
 test('codes go out over SMTP, and a mail server that is down gives a clear error until it is back', async () => {
-  const inbox = [];
-  const openMailServer = (port) =>
-    new Promise((resolve) => {
-      const smtp = new SMTPServer({
-        disabledCommands: ['STARTTLS', 'AUTH'],
-        disableReverseLookup: true,
-        onData: async (stream, _session, done) => (inbox.push(await text(stream)), done()),
-      });
-      smtp.listen(port, '127.0.0.1', () => resolve(smtp));
-    });
-  const first = await openMailServer(0);
-  const { port } = first.server.address();
-  await new Promise((closed) => first.close(closed));
+  const port = await freePort();
   const mailing = await startTestServer({
     env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'codes@example.test' },
   });
@@ -112,10 +100,9 @@ test('codes go out over SMTP, and a mail server that is down gives a clear error
     status: 503,
     body: { code: 'mail_failed' },
   });
-  const second = await openMailServer(port);
-  onTestFinished(() => new Promise((closed) => second.close(closed)));
+  const { inbox } = await startMailServer({ port });
   await mailing.caller().ok('POST', '/auth/code', { email });
-  expect((await verify(/code is (\d{6})/.exec(inbox[0])[1], mailing.caller())).status).toBe(200);
+  expect((await verify(/code is (\d{6})/.exec(inbox[0].text)[1], mailing.caller())).status).toBe(200);
 });
 
 describe('onboarding', () => {

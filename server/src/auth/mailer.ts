@@ -1,4 +1,6 @@
 import { createTransport } from 'nodemailer';
+import { resolveTransportOptions } from 'nodemailer/lib/shared';
+import { isLoopback } from '../loopback';
 import type { Settings } from '../settings';
 
 export const CODE_MINUTES = 10;
@@ -10,8 +12,12 @@ export interface Mailer {
 
 export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
   if (!smtpUrl) return { sendCode: async (email, code) => console.log(`Sign-in code for ${email}: ${code}`) };
+  // Read as nodemailer reads it, since a `service` in the address replaces its host.
+  const { host, ignoreTLS } = resolveTransportOptions(smtpUrl);
   const transport = createTransport({
     url: smtpUrl,
+    // Otherwise anyone on the way could strip the offer of STARTTLS. The address cannot switch this off.
+    requireTLS: !ignoreTLS && !isLoopback(host),
     connectionTimeout: MAIL_TIMEOUT_MS,
     greetingTimeout: MAIL_TIMEOUT_MS,
     socketTimeout: MAIL_TIMEOUT_MS,

@@ -16,6 +16,8 @@ test.each([
   { SMTP_URL: 'smtp://mail.example.com?ignoreTLS=true' },
   { SMTP_URL: 'smtps://mail.example.com?tls.rejectUnauthorized=false' },
   { SMTP_URL: 'smtps://mail.example.com?logger=true' },
+  { SMTP_URL: 'smtp://mail.example.com?ignoreTLS=1' },
+  { SMTP_URL: 'smtps://mail.example.com?tls.rejectUnauthorized=No' },
   { MAIL_FROM: undefined },
   { PUBLIC_URL: undefined },
   { PUBLIC_URL: 'http://timeline.example.com' },

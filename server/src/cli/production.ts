@@ -1,10 +1,14 @@
+import { parseConnectionUrl } from 'nodemailer/lib/shared';
+import { isLoopback } from '../loopback';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 
-export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
-
-/** Options that nodemailer reads from its address, with the value that is unsafe. */
-const UNSAFE_MAIL_OPTIONS = { ignoreTLS: 'true', 'tls.rejectUnauthorized': 'false', logger: 'true' };
+/** Read as nodemailer reads them, so that every spelling of true and false is caught. */
+function unsafeMailOptions(smtpUrl: string): string[] {
+  const { ignoreTLS, tls, logger } = parseConnectionUrl(smtpUrl);
+  const isSet = { ignoreTLS, 'tls.rejectUnauthorized=false': tls?.rejectUnauthorized === false, logger };
+  return Object.entries(isSet).flatMap(([option, set]) => (set ? [option] : []));
+}
 
 function* problemsWith(
   { smtpUrl, mailFrom, publicUrl, host, apple, google, play }: Settings,
@@ -12,10 +16,8 @@ function* problemsWith(
 ): Generator<string> {
   if (!smtpUrl) yield 'SMTP_URL is not set, so sign-in codes would be printed instead of mailed.';
   if (!mailFrom) yield 'MAIL_FROM is not set, so sign-in codes would have no sender.';
-  for (const [option, value] of Object.entries(UNSAFE_MAIL_OPTIONS)) {
-    if (smtpUrl && new URL(smtpUrl).searchParams.get(option) === value)
-      yield `SMTP_URL has ${option}=${value}, which exposes people's mail.`;
-  }
+  for (const option of smtpUrl ? unsafeMailOptions(smtpUrl) : [])
+    yield `SMTP_URL has ${option}, which exposes people's mail.`;
   if (!publicUrl && !isLoopback(host))
     yield `PUBLIC_URL is not set, though HOST is ${host}. Give the https:// address that people use.`;
   if (publicUrl?.startsWith('http:') && !isLoopback(new URL(publicUrl).hostname))
