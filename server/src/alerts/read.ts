@@ -1,9 +1,10 @@
 import type { Alert, AlertText, Unread } from '@timeline/core/alerts/schemas';
 import { crossingText, disclosureText, NOTICE_TEXTS } from '@timeline/core/alerts/text';
 import { isChapter } from '@timeline/core/plans/chapters';
-import { and, count, desc, eq, isNotNull, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { alerts, crossings, disclosures, plans, users } from '../db/schema';
+import { statement } from '../db/statement';
 import type { Database } from '../db/store';
 import type { Services } from '../services';
 
@@ -33,18 +34,16 @@ export function olderThan(pageCursor: string): SQL {
   return sql`(${alerts.createdAt}, ${alerts.id}) < ('epoch'::timestamptz + ${`${microseconds} microseconds`}::interval, ${id}::uuid)`;
 }
 
-export async function unreadOf(db: Database, userId: string): Promise<Unread> {
-  const [unread] = await db
-    .select({
-      count: count(),
-      version: sql<string>`md5(coalesce(string_agg(${alerts.id}::text, '' order by ${alerts.id}), ''))`,
-    })
-    .from(alerts)
-    .leftJoin(crossings, isItsCrossing)
-    .leftJoin(disclosures, isItsDisclosure)
-    .where(and(eq(alerts.userId, userId), not(alerts.read), stillStands));
-  return unread!;
-}
+const countUnread = statement<{ userId: string }, Unread>(
+  'unread_alerts',
+  (value) => sql`
+    select count(*)::int, md5(coalesce(string_agg(alerts.id::text, '' order by alerts.id), '')) as version
+    from alerts left join crossings on ${isItsCrossing} left join disclosures on ${isItsDisclosure}
+    where alerts.user_id = ${value('userId')} and not read and ${stillStands}`,
+);
+
+export const unreadOf = async (db: Database, userId: string): Promise<Unread> =>
+  (await countUnread(db, { userId }))[0]!;
 
 /**
  * Alerts that still stand, newest first, in the words that are true now. The list and the sender both read

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertType } from '@timeline/core/alerts/schemas';
 import type { AlertSwitches } from '@timeline/core/people/schemas';
-import { sql } from 'drizzle-orm';
-import { statement } from '../db/statement';
+import { type SQL, sql } from 'drizzle-orm';
+import { statement, type Value } from '../db/statement';
 import type { Database } from '../db/store';
 
 /** Hears that alerts are waiting, once their transaction has committed. */
@@ -19,11 +19,19 @@ export interface NewAlert {
   alertSwitch: keyof AlertSwitches | null;
 }
 
-// A batch id is per person, so that two people cannot tell from theirs that one write reached both.
-const insert = statement<{ alerts: string; batch: string }>(
-  'store_alerts',
-  (value) => sql`
-    with stored as (
+export type AlertValues = { alerts: string; batch: string };
+
+export const alertValues = (alerts: NewAlert[]): AlertValues => ({
+  alerts: JSON.stringify(alerts),
+  batch: randomUUID(),
+});
+
+/**
+ * The end of a `with` statement. An alert that a person has had before is left out. A batch id is
+ * per person, so that two people cannot tell from theirs that one write reached both.
+ */
+export const storingAlerts = (value: Value<AlertValues>): SQL => sql`
+    stored as (
       insert into alerts (user_id, type, friend_id, subject_id, detail, plan_id, alert_switch, batch_id, silent, send_after)
       select "userId", type, "friendId", "subjectId", coalesce(detail, ''), "planId", "alertSwitch",
         md5(${value('batch')}::text || "userId")::uuid, not wanted, case when wanted then now() end
@@ -32,10 +40,11 @@ const insert = statement<{ alerts: string; batch: string }>(
       lateral (select coalesce((select (alert_switches -> "alertSwitch")::boolean from users where id = "userId"), false) as wanted offset 0) choice
       on conflict do nothing
       returning silent)
-    select pg_notify(${sql.raw(`'${ALERTS_STORED_CHANNEL}'`)}, '') where exists (select from stored where not silent)`,
-);
+    select pg_notify(${sql.raw(`'${ALERTS_STORED_CHANNEL}'`)}, '') where exists (select from stored where not silent)`;
 
-/** Stores the alerts of one write in its transaction. One that a person has had before is left out. */
+const insert = statement<AlertValues>('store_alerts', (value) => sql`with ${storingAlerts(value)}`);
+
+/** Stores the alerts of one write in its transaction. */
 export async function storeAlerts(tx: Database, alerts: NewAlert[]): Promise<void> {
-  if (alerts.length > 0) await insert(tx, { alerts: JSON.stringify(alerts), batch: randomUUID() });
+  if (alerts.length > 0) await insert(tx, alertValues(alerts));
 }

@@ -1,31 +1,27 @@
 import { mergeSpans } from '@timeline/core/spans';
-import { sql } from 'drizzle-orm';
-import { disclosures } from '../db/schema';
-import type { Database } from '../db/store';
+import type { disclosures } from '../db/schema';
+import type { Side } from './sides';
 
 export type Disclosure = typeof disclosures.$inferSelect;
 
-const keyOf = ({ planId, friendId }: Disclosure): string => `${planId} ${friendId}`;
+export const disclosuresOf = (sides: Side[]): Disclosure[] =>
+  sides
+    .filter(({ plan }) => plan.audience === 'crossing')
+    .map(({ userId, friendId, plan, crossing }) => ({
+      ownerId: userId,
+      friendId,
+      planId: plan.id,
+      placeId: plan.placeId,
+      spans: crossing.spans,
+    }));
 
-const asRows = (shown: Disclosure[]): ReturnType<typeof sql> =>
-  sql`json_to_recordset(${JSON.stringify(shown)}::json) as given("ownerId" uuid, "friendId" uuid, "planId" uuid, "placeId" text, spans jsonb)`;
-
-/** Adds days to those that each friend has been shown. Days are never taken away. */
-export async function recordDisclosures(tx: Database, shown: Disclosure[]): Promise<void> {
-  if (shown.length === 0) return;
-  const earlier = await tx
-    .select()
-    .from(disclosures)
-    .where(
-      sql`(owner_id, plan_id, friend_id) in (select "ownerId", "planId", "friendId" from ${asRows(shown)})`,
-    );
-
+/** One for each plan and friend, with the latest place and every day: days are never taken away. */
+export function totalled(shown: Disclosure[]): Disclosure[] {
   const totals = new Map<string, Disclosure>();
-  for (const disclosure of [...earlier, ...shown]) {
-    const spans = mergeSpans([...(totals.get(keyOf(disclosure))?.spans ?? []), ...disclosure.spans]);
-    totals.set(keyOf(disclosure), { ...disclosure, spans });
+  for (const disclosure of shown) {
+    const key = `${disclosure.planId} ${disclosure.friendId}`;
+    const spans = mergeSpans([...(totals.get(key)?.spans ?? []), ...disclosure.spans]);
+    totals.set(key, { ...disclosure, spans });
   }
-  await tx.execute(sql`
-    insert into disclosures (owner_id, friend_id, plan_id, place_id, spans) select * from ${asRows([...totals.values()])}
-    on conflict (owner_id, plan_id, friend_id) do update set place_id = excluded.place_id, spans = excluded.spans`);
+  return [...totals.values()];
 }

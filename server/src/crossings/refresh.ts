@@ -1,11 +1,14 @@
 import { ALL_TIME, mergeSpans, outerSpan, type Span, withoutSpan } from '@timeline/core/spans';
 import type { Crossing } from '@timeline/core/timeline/schemas';
 import { circleAsSeen } from '@timeline/core/visibility/circle';
+import isEqual from 'lodash/isEqual.js';
 import type { Database } from '../db/store';
 import type { Services } from '../services';
 import { loadCircle } from '../timeline/circle';
-import { alertCrossings } from './alerts';
-import { type Respanned, type StoredCrossing, storedSpans, writeCrossings } from './queries';
+import { alertsFor } from './alerts';
+import { disclosuresOf, totalled } from './disclosures';
+import { readStored, type StoredCrossing, writeChanges } from './queries';
+import { sidesOf } from './sides';
 
 export interface Reach {
   /** The only days that the write can have changed. */
@@ -38,17 +41,14 @@ export async function refreshCrossings(
   const circle = await loadCircle(tx, userId, days, friendIds);
   const inReach = circleAsSeen(circle).crossings;
   const ids = inReach.map(({ id }) => id);
-  const stored = await storedSpans(tx, { userId, friendIds: friendIds ?? null, ids, ...days });
+  const { stored, shownBefore } = await readStored(
+    tx,
+    { userId, friendIds: friendIds ?? null, ids, ...days },
+    disclosuresOf(sidesOf(circle, inReach)),
+  );
   const outOfReach = (id: string): Span[] => withoutSpan(stored.get(id) ?? [], days);
-  const isChanged = ({ id, spans }: Pick<Crossing, 'id' | 'spans'>): boolean => {
-    const before = stored.get(id);
-    return (
-      before?.length !== spans.length ||
-      spans.some(
-        (span, at) => span.startDate !== before[at]!.startDate || span.endDate !== before[at]!.endDate,
-      )
-    );
-  };
+  const isChanged = ({ id, spans }: Pick<Crossing, 'id' | 'spans'>): boolean =>
+    !isEqual(stored.get(id), spans);
 
   const found = inReach.map((crossing) => ({
     ...crossing,
@@ -59,16 +59,15 @@ export async function refreshCrossings(
     .filter((id) => !foundIds.has(id))
     .map((id) => ({ id, spans: outOfReach(id) }))
     .filter(isChanged);
-  const shortened: Respanned[] = rest
-    .filter(({ spans }) => spans.length > 0)
-    .map((left) => ({ ...left, ...outerSpan(left.spans) }));
-  const goneIds = rest.filter(({ spans }) => spans.length === 0).map(({ id }) => id);
+  const sides = sidesOf(circle, found);
 
-  await writeCrossings(
-    tx,
-    found.filter(isChanged).map((crossing) => asStored(userId, crossing)),
-    shortened,
-    goneIds,
-  );
-  await alertCrossings(tx, services, circle, found, stored);
+  await writeChanges(tx, {
+    found: found.filter(isChanged).map((crossing) => asStored(userId, crossing)),
+    shortened: rest
+      .filter(({ spans }) => spans.length > 0)
+      .map((left) => ({ ...left, ...outerSpan(left.spans) })),
+    goneIds: rest.filter(({ spans }) => spans.length === 0).map(({ id }) => id),
+    shown: totalled([...shownBefore, ...disclosuresOf(sides)]),
+    alerts: alertsFor(services, sides, stored),
+  });
 }

@@ -6,6 +6,8 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 
 type ListType = 'uuid[]' | 'text[]';
 
+export type Value<Values> = (key: keyof Values & string, listType?: ListType) => SQL;
+
 export type Statement<Values, Row> = (db: Database, values: Values) => Promise<Row[]>;
 
 /** A list is hidden from the planner, which on seeing a short one would plan every call afresh. */
@@ -17,7 +19,7 @@ const value = (key: string, listType?: ListType): SQL =>
 /** SQL for a hot path: built once, planned once for each connection, and usable inside a transaction. */
 export function statement<Values extends Record<string, unknown>, Row = never>(
   name: string,
-  build: (value: (key: keyof Values & string, listType?: ListType) => SQL) => SQL,
+  build: (value: Value<Values>) => SQL,
 ): Statement<Values, Row> {
   const query = dialect.sqlToQuery(build(value));
   return async (db, values) => {
