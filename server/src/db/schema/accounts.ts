@@ -1,8 +1,8 @@
 import type { Provider } from '@timeline/core/platform-sign-in/schemas';
 import type { StoreName } from '@timeline/core/purchases/schemas';
-import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { boolean, index, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 /** An Apple or Google account that signs in as this user. */
 export const identities = pgTable(
@@ -10,9 +10,7 @@ export const identities = pgTable(
   {
     provider: text().$type<Provider>().notNull(),
     subject: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
   },
   (table) => [
     primaryKey({ columns: [table.provider, table.subject] }),
@@ -26,9 +24,7 @@ export const purchases = pgTable(
   {
     store: text().$type<StoreName>().notNull(),
     transactionId: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     productId: text().notNull(),
     refunded: boolean().notNull(),
     /** When the store vouched for this, so that an older copy of the receipt cannot undo a refund. */

@@ -2,22 +2,18 @@ import type { AlertType } from '@timeline/core/alerts/schemas';
 import type { AlertSwitches } from '@timeline/core/people/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 /** The list of alerts and the outbox in one. Its text is built when it is read or sent. */
 export const alerts = pgTable(
   'alerts',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     type: text().$type<AlertType>().notNull(),
     /** The other person that it is about. */
-    friendId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    friendId: userReference(),
     /** The crossing, ping, group or proposal. One subject alerts a person once. */
     subjectId: text().notNull(),
     /** A ping's words, a group's name or a proposal's title. */

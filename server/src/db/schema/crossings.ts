@@ -1,20 +1,15 @@
 import type { Span } from '@timeline/core/spans';
 import type { CrossingLevel } from '@timeline/core/timeline/schemas';
 import { date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE } from './columns';
-import { users } from './users';
+import { userReference } from './users';
 
 /** `userA` is the lower id and owns `planA`. */
 export const crossings = pgTable(
   'crossings',
   {
     id: text().primaryKey(),
-    userA: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    userB: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userA: userReference(),
+    userB: userReference(),
     planA: uuid().notNull(),
     planB: uuid().notNull(),
     level: text().$type<CrossingLevel>().notNull(),
@@ -32,12 +27,8 @@ export const crossings = pgTable(
 export const disclosures = pgTable(
   'disclosures',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    friendId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
+    friendId: userReference(),
     planId: uuid().notNull(),
     placeId: text().notNull(),
     spans: jsonb().$type<Span[]>().notNull(),

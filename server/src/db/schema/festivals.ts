@@ -1,7 +1,6 @@
 import type { FestivalMark } from '@timeline/core/festivals/schemas';
-import { date, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE } from './columns';
-import { users } from './users';
+import { date, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { userReference } from './users';
 
 /** Those that the operator has imported. Bundled ones are computed, not stored. */
 export const festivals = pgTable('festivals', {
@@ -15,9 +14,7 @@ export const festivals = pgTable('festivals', {
 export const festivalMarks = pgTable(
   'festival_marks',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     festivalId: text().notNull(),
     state: text().$type<FestivalMark>().notNull(),
   },

@@ -10,19 +10,15 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 /** One row for each accepted pair. The row is also the lock on that pair's crossings. */
 export const friendships = pgTable(
   'friendships',
   {
-    userA: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    userB: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userA: userReference(),
+    userB: userReference(),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },
   (table) => [
@@ -43,12 +39,8 @@ export const friendLinks = pgView('friend_links', {
 export const friendRequests = pgTable(
   'friend_requests',
   {
-    fromId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    toId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    fromId: userReference(),
+    toId: userReference(),
     /** Met a block: pending to the asker, never shown to the person asked. */
     muted: boolean().notNull().default(false),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
@@ -62,12 +54,8 @@ export const friendRequests = pgTable(
 export const blocks = pgTable(
   'blocks',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    personId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
+    personId: userReference(),
     knownAs: text(),
   },
   (table) => [
@@ -80,12 +68,8 @@ export const blocks = pgTable(
 export const hideSwitches = pgTable(
   'hide_switches',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    personId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
+    personId: userReference(),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.personId] }),

@@ -1,6 +1,6 @@
 import { boolean, index, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { userReference } from './users';
 
 export const groups = pgTable('groups', {
   id: uuid().primaryKey().defaultRandom(),
@@ -15,9 +15,7 @@ export const groupMembers = pgTable(
     groupId: uuid()
       .notNull()
       .references(() => groups.id, CASCADE),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     admin: boolean().notNull().default(false),
     joinedAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },
@@ -35,9 +33,7 @@ export const joinRequests = pgTable(
     groupId: uuid()
       .notNull()
       .references(() => groups.id, CASCADE),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     status: text().$type<'pending' | 'approved' | 'declined'>().notNull().default('pending'),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
   },

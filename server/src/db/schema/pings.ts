@@ -1,18 +1,14 @@
 import type { PingPresetId } from '@timeline/core/pings/schemas';
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 export const pings = pgTable(
   'pings',
   {
     id: uuid().primaryKey().defaultRandom(),
-    fromId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    toId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    fromId: userReference(),
+    toId: userReference(),
     presetId: text().$type<PingPresetId>().notNull(),
     sentAt: timestamp(WITH_ZONE).notNull(),
   },

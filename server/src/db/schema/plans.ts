@@ -1,17 +1,15 @@
 import type { Audience, PlanKind, PlanSource } from '@timeline/core/plans/schemas';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 /** The migrations add exclusion constraints: neither an owner's trips nor their chapters may overlap. */
 export const plans = pgTable(
   'plans',
   {
     id: uuid().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
     kind: text().$type<PlanKind>().notNull(),
     placeId: text().notNull(),
     countryCode: text().notNull(),
@@ -48,9 +46,7 @@ export const deletedPlans = pgTable(
   'deleted_plans',
   {
     id: uuid().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
   },
   (table) => [index('deleted_plans_owner').on(table.ownerId)],
 );

@@ -14,15 +14,13 @@ import {
 } from 'drizzle-orm/pg-core';
 import { CASCADE, WITH_ZONE } from './columns';
 import { plans } from './plans';
-import { users } from './users';
+import { userReference } from './users';
 
 export const proposals = pgTable(
   'proposals',
   {
     id: uuid().primaryKey().defaultRandom(),
-    proposerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    proposerId: userReference(),
     title: text().notNull(),
     placeId: text(),
     windowStart: date().notNull(),
@@ -48,9 +46,7 @@ export const proposalPeople = pgTable(
     proposalId: uuid()
       .notNull()
       .references(() => proposals.id, CASCADE),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     /** The days they cannot do; null until they answer. Text, since the driver would read dates as timestamps. */
     unavailable: text().array(),
     /** The plan that accepting made. */

@@ -1,8 +1,8 @@
 import type { TipCategory } from '@timeline/core/tips/schemas';
 import { sql } from 'drizzle-orm';
 import { pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, WITH_ZONE } from './columns';
-import { users } from './users';
+import { WITH_ZONE } from './columns';
+import { userReference } from './users';
 
 // The longest names do not fit in an index entry.
 const KEY_DIGEST = sql`md5(venue_key)`;
@@ -11,9 +11,7 @@ export const tips = pgTable(
   'tips',
   {
     id: uuid().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
     placeId: text().notNull(),
     venueName: text().notNull(),
     venueKey: text().notNull(),
@@ -29,9 +27,7 @@ export const tips = pgTable(
 export const shortlistedVenues = pgTable(
   'shortlisted_venues',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    ownerId: userReference(),
     placeId: text().notNull(),
     venueKey: text().notNull(),
   },

@@ -1,5 +1,16 @@
 import type { AlertSwitches } from '@timeline/core/people/schemas';
-import { boolean, index, jsonb, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, CASCADE, WITH_ZONE } from './columns';
 
 export const users = pgTable('users', {
@@ -24,6 +35,12 @@ export const users = pgTable('users', {
   plansStamp: uuid().notNull().defaultRandom(),
 });
 
+/** A column that names a user. Its row goes when they do. */
+export const userReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, CASCADE);
+
 export const photos = pgTable('photos', {
   userId: uuid()
     .primaryKey()
@@ -36,9 +53,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: userReference(),
     id: uuid().notNull().defaultRandom(),
     createdAt: timestamp(WITH_ZONE).notNull().defaultNow(),
     expiresAt: timestamp(WITH_ZONE).notNull(),
