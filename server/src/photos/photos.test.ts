@@ -116,6 +116,11 @@ test('a new photo has a new address, and a removed one is gone', async () => {
     height: 50,
   });
 
+  const { headers } = await download(ana, photoUrl);
+  expect(headers.get('cache-control')).toBe('private, no-cache');
+  const cached = { authorization: `Bearer ${ana.token}`, 'if-none-match': headers.get('etag') };
+  expect((await download(ana, photoUrl, cached)).status).toBe(304);
+
   expect((await ana.ok('DELETE', '/me/photo')).photoUrl).toBeNull();
-  expect((await download(ana, photoUrl)).status).toBe(404);
+  expect((await download(ana, photoUrl, cached)).status).toBe(404);
 });

@@ -55,12 +55,8 @@ export function photoRoutes(api: Api, services: Services): void {
         params.userId,
         query.size === 'small' ? 'thumbnail' : 'full',
       );
-      // A new photo has a new address. The hour bounds how long a browser shows one that was withdrawn.
-      return reply
-        .type(PHOTO_TYPE)
-        .header('cache-control', 'private, max-age=3600')
-        .header('vary', 'cookie, authorization')
-        .send(photo);
+      // Like every read it is checked again before each use, so a browser cannot show one that was withdrawn.
+      return reply.type(PHOTO_TYPE).send(photo);
     },
   );
 }
