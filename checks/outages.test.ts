@@ -40,7 +40,8 @@ test('a mail server that is down or silent gives a clear error, and sign-in work
   await visitor.post('/auth/code', { email });
   const [, code] = /code is (\d{6})/.exec(inbox[0].text);
   expect(await visitor.post('/auth/verify', { email, code })).toMatchObject({ token: expect.any(String) });
-  for (const secret of [email, code]) expect(server.output()).not.toContain(secret);
+  for (const secret of [email, code, /Spare code: (\S+)/.exec(inbox[0].text)[1]])
+    expect(server.output()).not.toContain(secret);
 });
 
 test(`${RESTARTS} PostgreSQL restarts under writes give only 503s, lose nothing and need no help`, async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { clientOf } from '../server/src/testing/remote-people';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const newHandle = () => `n${randomUUID().slice(0, 8)}`;
@@ -47,6 +48,37 @@ test('a session that the server has ended signs out', async ({ person, visit }) 
   await ana.post('/auth/sign-out');
   await page.reload();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
+});
+
+test('a stranger’s wrong guesses do not lock the owner out', async ({ person, visit, server }) => {
+  const { email } = await person();
+  const guess = () => clientOf(server).send('POST', '/auth/verify', { email, code: '000000' });
+  while ((await guess()).status !== 429);
+
+  const page = await visit(null);
+  const code = await askForCode(page, server, email);
+  await page.getByLabel('Sign-in code').fill(code);
+  await page.getByLabel('Spare code').fill(await server.spareCodeFor(email));
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByTestId('own-row')).toBeVisible();
+});
+
+test('signing out with no connection leaves the browser no session', async ({ person, visit, server }) => {
+  const { email } = await person();
+  const page = await visit(null);
+  const code = await askForCode(page, server, email);
+  await page.getByLabel('Sign-in code').fill(code);
+  await expect(page.getByTestId('own-row')).toBeVisible();
+  await page.goto(`${server.url}/settings`);
+  const statusOfMe = () =>
+    page.evaluate(async () => (await fetch('/api/me', { headers: { 'x-session-cookie': '1' } })).status);
+  expect(await statusOfMe()).toBe(200);
+
+  await page.route('**/api/auth/sign-out', (route) => route.abort());
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  expect(await statusOfMe()).toBe(401);
 });
 
 test('an invite link opened signed out survives a reload, sign-in and onboarding', async ({

@@ -16,10 +16,25 @@ export const emailSchema = z
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const signInCodeSchema = z
-  .string({ error: 'Enter the six digits from the e-mail.' })
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.');
+export const SPARE_CODE_LENGTH = 16;
+
+/** The refusal of an address that has been tried too often, which its spare codes get past. */
+export const USE_SPARE_CODE = 'use_spare_code';
+
+const codeLike = (shape: RegExp, hint: string): z.ZodString =>
+  z
+    .string({ error: hint })
+    .overwrite((code) =>
+      code
+        .normalize('NFKC')
+        .replace(/[\s\p{Pd}]/gu, '')
+        .toUpperCase(),
+    )
+    .regex(shape, hint);
+
+/** The six digits, or the spare code from the same e-mail. */
+export const signInCodeSchema = codeLike(/^(\d{6}|[A-Z]{16})$/, 'Enter the six digits from the e-mail.');
+export const spareCodeSchema = codeLike(/^[A-Z]{16}$/, 'Enter the 16 letters from the e-mail.');
 
 const HANDLE_LENGTH = `A handle has ${LIMITS.handleMin} to ${LIMITS.handleMax} characters.`;
 

@@ -18,5 +18,7 @@ export async function storeToken(next: string | null): Promise<void> {
     await SecureStore.setItemAsync(STORAGE_KEY, next, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK });
 }
 
+export const destroyCredentials = (): Promise<void> => storeToken(null);
+
 export const credentialHeaders = (): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};

@@ -10,7 +10,7 @@ import { errorMessage } from '@/api/errors';
 import { Button } from '@/components/button';
 import { FormInput } from '@/components/form-input';
 import { PlatformButtons } from '@/platform-sign-in/platform-buttons';
-import { type AwaitingCode, CodeStep } from './code-step';
+import { type AwaitingCode, callsForSpareCode, CodeStep } from './code-step';
 import { CrossingPicture } from './crossing-picture';
 import { WelcomeFrame } from './welcome-frame';
 
@@ -25,10 +25,13 @@ export function SignInScreen(): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
   });
+  const awaitCode = (email: string, spareOnly = false): void =>
+    setAwaiting({ email, spareOnly, resend: () => sendCode(email) });
   const send = useMutation({
     mutationFn: sendCode,
-    onSuccess: (_, email) => setAwaiting({ email, resend: () => sendCode(email) }),
-    onError: (error) => setError('email', { message: errorMessage(error) }),
+    onSuccess: (_, email) => awaitCode(email),
+    onError: (error, email) =>
+      callsForSpareCode(error) ? awaitCode(email, true) : setError('email', { message: errorMessage(error) }),
   });
   const submit = handleSubmit(({ email }) => send.isPending || send.mutate(email));
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { openApp, pickCity, press, type } from '@/testing/app';
 import { network } from '@/testing/network';
-import { person, server } from '@/testing/people';
+import { clientOf, fromStandIn, person, server } from '@/testing/people';
 import { useAccount } from './session';
 
 const newHandle = () => `n${randomUUID().slice(0, 8)}`;
@@ -54,6 +54,21 @@ test('a refused code shows inline, and the right one still works', async () => {
   expect(await screen.findByText(/not the code we sent/)).toBeOnTheScreen();
 
   await type('Sign-in code', code);
+  expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+});
+
+test('once a stranger has used up the e-mails of an address, its spare code signs in', async () => {
+  const email = `${newHandle()}@example.com`;
+  while ((await clientOf(server).send('POST', '/auth/code', { email })).ok) await server.codeFor(email);
+  await openApp(null);
+  await type('E-mail address', email);
+  await press('Send code');
+  await type('Spare code', 'AAAA-AAAA-AAAA-AAAA');
+  await press('Sign in');
+  expect(await screen.findByText(/mistyped, used or over an hour old/)).toBeOnTheScreen();
+
+  await type('Spare code', await fromStandIn('spareCodeFor', email));
+  await press('Sign in');
   expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
 });
 

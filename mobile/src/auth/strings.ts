@@ -8,6 +8,9 @@ export const auth = {
   checkMail: 'Check your e-mail',
   sentTo: 'Enter the six digits sent to {{email}}. They work for ten minutes.',
   code: 'Sign-in code',
+  useSpare:
+    'There have been too many tries for {{email}}. Enter the spare code from our newest e-mail instead.',
+  spareCode: 'Spare code',
   signIn: 'Sign in',
   resend: 'Send a new code',
   resent: 'A new code is on its way',

@@ -1,6 +1,6 @@
 import { createPerson } from '../../../server/src/testing/remote-people';
 
-export { befriend, placeIdOf, savePlan } from '../../../server/src/testing/remote-people';
+export { befriend, clientOf, placeIdOf, savePlan } from '../../../server/src/testing/remote-people';
 
 export const server = {
   url: process.env.EXPO_PUBLIC_API_URL!,

@@ -10,7 +10,7 @@ export default async function startServer() {
   const stores = await (await load('app-stores')).startStores();
   const provider = await (await load('identity-provider')).startIdentityProvider();
   const server = await (await load('spawn-test-server')).spawnTestServer({ ...stores.env, ...provider.env });
-  const standIns = { ...stores, identityToken: provider.sign };
+  const standIns = { ...stores, identityToken: provider.sign, spareCodeFor: server.spareCodeFor };
   const mailbox = createServer(async (request, response) => {
     const name = decodeURIComponent(request.url.slice(1));
     if (request.method === 'POST') response.end(await standIns[name](...(await json(request))));

@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import { wakeApps } from '../alerts/waiting-apps';
+import { dropCodes } from '../auth/codes';
 import { lockPeople, lockPersonAndFriendships } from '../crossings/locks';
-import { plans, rateCounts, signInCodes, users } from '../db/schema';
+import { plans, rateCounts, users } from '../db/schema';
 import { inTransaction } from '../db/transaction';
 import { leaveAllGroups } from '../groups/membership';
 import type { Services } from '../services';
@@ -26,7 +27,7 @@ export function deleteAccount({ db, keyedHash }: Services, userId: string): Prom
       where ${namesThem}`);
 
     const emailHash = user?.email && keyedHash(user.email);
-    if (emailHash) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
+    if (emailHash) await dropCodes(tx, emailHash);
     await tx
       .delete(rateCounts)
       .where(sql`split_part(${rateCounts.key}, ':', 2) in (${userId}, ${emailHash ?? userId})`);

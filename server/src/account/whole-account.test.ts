@@ -148,6 +148,7 @@ const EXPORTED_AS = {
   sessions: 'sessions',
   shortlisted_venues: 'shortlistedVenues',
   sign_in_codes: null,
+  spare_codes: null,
   tips: 'tips',
   users: 'profile',
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { sessions, signInCodes } from '../db/schema';
+import { sessions, signInCodes, spareCodes } from '../db/schema';
 import { ALLOWANCES } from '../limits/allowances';
 import { freePort } from '../testing/free-port';
 import { startMailServer } from '../testing/mail-server';
@@ -53,6 +53,51 @@ test('a new code does not reset an address’s failures', async () => {
   expect((await verify(await askCode())).status).toBe(200);
 });
 
+describe('a spare code', () => {
+  const askSpare = async () => (await askCode(), server.spareCodes.get(email));
+
+  test('lets the owner in after a stranger has used up every guess and every e-mail', async () => {
+    const stranger = server.caller({ 'x-forwarded-for': '198.51.100.7' });
+    const oldest = await askSpare();
+    for (let tries = 0; tries < 40; tries++) {
+      await stranger.call('POST', '/auth/code', { email });
+      await verify(wrong(server.codes.get(email)), stranger);
+    }
+    pass(59);
+    const useSpare = { status: 429, body: { code: 'use_spare_code' } };
+    expect(await visitor.call('POST', '/auth/code', { email })).toMatchObject(useSpare);
+    expect(await verify(server.codes.get(email))).toMatchObject(useSpare);
+    expect((await verify(` ${oldest.toLowerCase()} `)).status).toBe(200);
+
+    // A second device gets in too, and the stranger has gained no guesses.
+    const next = await askSpare();
+    expect(await verify(server.codes.get(email))).toMatchObject(useSpare);
+    expect((await verify(next)).status).toBe(200);
+  });
+
+  test('works once, for an hour, for its own address, and until any sign-in', async () => {
+    const statuses = async (...codes) =>
+      (await Promise.all(codes.map((code) => verify(code)))).map(({ status }) => status).sort();
+    const late = await askSpare();
+    pass(60);
+    expect(await statuses(late)).toEqual([400]);
+
+    const spare = await askSpare();
+    expect(JSON.stringify(await server.services.db.select().from(spareCodes))).not.toContain(
+      spare.replaceAll('-', ''),
+    );
+    expect((await visitor.call('POST', '/auth/verify', { email: `2${email}`, code: spare })).status).toBe(
+      400,
+    );
+    expect(await statuses(spare, spare)).toEqual([200, 400]);
+    expect(await statuses(server.codes.get(email))).toEqual([400]);
+
+    const unused = await askSpare();
+    expect(await statuses(server.codes.get(email))).toEqual([200]);
+    expect(await statuses(unused)).toEqual([400]);
+  });
+});
+
 test('unused codes are limited by address and by network, and used ones are not', async () => {
   const { unusedCodesByAddress, unusedCodesByNetwork } = ALLOWANCES;
   for (let use = 0; use <= unusedCodesByAddress.most; use++)
@@ -79,9 +124,14 @@ test('signing out ends that session only', async () => {
 test('the web’s cookie is out of scripts’ reach and works only with a header that other sites cannot send', async () => {
   const answer = await verify(await askCode(), server.caller({ 'x-session-cookie': '1' }));
   expect(answer.body.token).toBeNull();
-  expect(answer.headers.get('set-cookie')).toMatch(/HttpOnly; SameSite=Strict/);
-  const cookie = answer.headers.get('set-cookie').split(';')[0];
-  expect((await server.caller({ cookie, 'x-session-cookie': '1' }).call('GET', '/me')).status).toBe(200);
+  const [hidden, removable] = answer.headers.getSetCookie();
+  expect(hidden).toMatch(/HttpOnly; SameSite=Strict/);
+  expect(removable).not.toMatch(/HttpOnly/);
+  const halves = [hidden, removable].map((header) => header.split(';')[0]);
+  const cookie = halves.join('; ');
+  const statusWith = async (sent) =>
+    (await server.caller({ cookie: sent, 'x-session-cookie': '1' }).call('GET', '/me')).status;
+  expect(await Promise.all([cookie, ...halves].map(statusWith))).toEqual([200, 401, 401]);
   expect((await server.caller({ cookie }).call('GET', '/me')).status).toBe(401);
   const preflight = await server
     .caller({ origin: 'https://elsewhere.test', 'access-control-request-method': 'GET' })

@@ -1,36 +1,32 @@
 import { randomInt } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@timeline/core/people/schemas';
-import { badInput, Refusal } from '@timeline/core/refusal';
+import { SIGN_IN_CODE_LENGTH, USE_SPARE_CODE } from '@timeline/core/people/schemas';
+import { badInput, Refusal, tooOften } from '@timeline/core/refusal';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { signInCodes } from '../db/schema';
-import { type Allowance, refund, spend } from '../limits/allowances';
+import { signInCodes, spareCodes } from '../db/schema';
+import type { Database } from '../db/store';
+import { type Allowance, refund, spend, startAfresh } from '../limits/allowances';
 import { logFailure } from '../log';
 import type { Services } from '../services';
 import { CODE_MINUTES } from './mailer';
+import { issueSpareCode, takeSpareCode } from './spare-codes';
 
 const TRIES_PER_CODE = 5;
+const WRONG_CODES: Allowance[] = ['wrongCodesByAddress', 'wrongCodesByAddressDaily'];
 
-type Counters = [Allowance, string][];
-
-const askingCounters = (address: string, network: string): Counters => [
-  ['unusedCodesByNetwork', network],
-  ['unusedCodesByAddress', address],
-];
-
-const guessingCounters = (address: string, network: string): Counters => [
-  ['failedSignInsByNetwork', network],
-  ['wrongCodesByAddress', address],
-  ['wrongCodesByAddressDaily', address],
-];
-
-async function forEach(change: typeof spend, services: Services, counters: Counters): Promise<void> {
-  for (const [allowance, who] of counters) await change(services, allowance, who);
+/** Counts against an address, which anyone can do, so the refusal names the way past it. */
+async function spendOnAddress(services: Services, allowance: Allowance, emailHash: string): Promise<void> {
+  await spend(services, allowance, emailHash).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    const message = `${error.message} The spare code in the newest e-mail works now.`;
+    throw tooOften(USE_SPARE_CODE, message, error.retryAfterSeconds!);
+  });
 }
 
 export async function sendCode(services: Services, email: string, network: string): Promise<void> {
   const { db, keyedHash, mailer, now } = services;
   const emailHash = keyedHash(email);
-  await forEach(spend, services, askingCounters(emailHash, network));
+  await spend(services, 'unusedCodesByNetwork', network);
+  await spendOnAddress(services, 'unusedCodesByAddress', emailHash);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const fresh = {
@@ -42,8 +38,9 @@ export async function sendCode(services: Services, email: string, network: strin
     .insert(signInCodes)
     .values({ emailHash, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh });
+  const spareCode = await issueSpareCode(services, email);
   try {
-    await mailer.sendCode(email, code);
+    await mailer.sendCode(email, code, spareCode);
   } catch (error) {
     logFailure('Mailing a sign-in code', error);
     await refund(services, 'unusedCodesByAddress', emailHash);
@@ -58,16 +55,10 @@ export async function sendCode(services: Services, email: string, network: strin
   }
 }
 
-/** Uses a code up, or refuses. Only failures and codes left unused count against an address or a network. */
-export async function redeemCode(
-  services: Services,
-  email: string,
-  code: string,
-  network: string,
-): Promise<void> {
+async function redeemDigits(services: Services, email: string, code: string): Promise<void> {
   const { db, keyedHash, now } = services;
   const emailHash = keyedHash(email);
-  await forEach(spend, services, guessingCounters(emailHash, network));
+  for (const allowance of WRONG_CODES) await spendOnAddress(services, allowance, emailHash);
 
   const forAddress = eq(signInCodes.emailHash, emailHash);
   const [live] = await db
@@ -82,8 +73,29 @@ export async function redeemCode(
     .where(and(forAddress, eq(signInCodes.codeHash, keyedHash(`${email} ${code}`))))
     .returning();
   if (!used) throw badInput('code_wrong', 'That is not the code we sent. Check the newest e-mail.', 'code');
-  await forEach(refund, services, [
-    ...guessingCounters(emailHash, network),
-    ...askingCounters(emailHash, network),
-  ]);
+  for (const allowance of WRONG_CODES) await refund(services, allowance, emailHash);
+}
+
+export async function dropCodes(db: Database, emailHash: string): Promise<void> {
+  for (const codes of [signInCodes, spareCodes]) await db.delete(codes).where(eq(codes.emailHash, emailHash));
+}
+
+/** Uses up every code of the address, or refuses. Only failures and codes left unused count against a limit. */
+export async function redeemCode(
+  services: Services,
+  email: string,
+  code: string,
+  network: string,
+): Promise<void> {
+  await spend(services, 'failedSignInsByNetwork', network);
+  if (code.length === SIGN_IN_CODE_LENGTH) await redeemDigits(services, email, code);
+  else if (!(await takeSpareCode(services, email, code)))
+    throw badInput('code_wrong', 'That spare code is mistyped, used or over an hour old.', 'code');
+
+  const emailHash = services.keyedHash(email);
+  await dropCodes(services.db, emailHash);
+  // No code is left to fall back on, so the address must be able to ask again.
+  await startAfresh(services, 'unusedCodesByAddress', emailHash);
+  await refund(services, 'failedSignInsByNetwork', network);
+  await refund(services, 'unusedCodesByNetwork', network);
 }

@@ -9,7 +9,7 @@ vi.mock('../loopback', { spy: true });
 beforeEach(() => void vi.mocked(isLoopback).mockReturnValue(false));
 
 const mailTo = (SMTP_URL: string) =>
-  createMailer(readSettings({ SMTP_URL })).sendCode('ana@example.test', '123456');
+  createMailer(readSettings({ SMTP_URL })).sendCode('ana@example.test', '123456', 'SPARE');
 
 test.each(['', '?requireTLS=false', '?opportunisticTLS=true', '?secure=false'])(
   'a distant server that offers no TLS gets no code (%j)',

@@ -31,7 +31,7 @@ export function authRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Trade a code for a session',
         description:
-          'With the header `X-Session-Cookie: 1` the session is set as an HttpOnly cookie, which then works only with that header.',
+          'With the header `X-Session-Cookie: 1` the session is set as two cookies, one of them HttpOnly, which then work only with that header.',
         body: z.object({ email: emailSchema, code: signInCodeSchema }),
         response: { 200: signedInSchema },
       },

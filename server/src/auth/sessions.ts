@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { SESSION_COOKIE } from '@timeline/core/people/session-cookie';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -7,8 +8,7 @@ import { statement } from '../db/statement';
 import type { Services } from '../services';
 
 const SESSION_SECONDS = 365 * 24 * 60 * 60;
-const COOKIE = 'session';
-const COOKIE_PATH = '/api';
+const { hiddenHalf, removableHalf, path } = SESSION_COOKIE;
 
 const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 
@@ -18,7 +18,8 @@ const usesCookie = (request: FastifyRequest): boolean => request.headers['x-sess
 export function sessionToken(request: FastifyRequest): string | undefined {
   const { authorization } = request.headers;
   if (authorization) return /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  return usesCookie(request) || request.routeOptions.config.cookieAlone ? request.cookies[COOKIE] : undefined;
+  if (!usesCookie(request) && !request.routeOptions.config.cookieAlone) return undefined;
+  return (request.cookies[hiddenHalf] ?? '') + (request.cookies[removableHalf] ?? '');
 }
 
 interface Session {
@@ -63,13 +64,10 @@ export async function signIn(
   const onboarded = user.handle !== null;
   if (!usesCookie(reply.request)) return { token, onboarded };
   const secure = services.settings.publicUrl?.startsWith('https:') || 'auto';
-  reply.setCookie(COOKIE, token, {
-    httpOnly: true,
-    sameSite: 'strict',
-    path: COOKIE_PATH,
-    maxAge: SESSION_SECONDS,
-    secure,
-  });
+  const options = { sameSite: 'strict', path, maxAge: SESSION_SECONDS, secure } as const;
+  const middle = Math.ceil(token.length / 2);
+  reply.setCookie(hiddenHalf, token.slice(0, middle), { ...options, httpOnly: true });
+  reply.setCookie(removableHalf, token.slice(middle), options);
   return { token: null, onboarded };
 }
 
@@ -77,7 +75,7 @@ export const isSessionOf = (request: FastifyRequest): SQL =>
   eq(sessions.tokenHash, hashOf(sessionToken(request)!));
 
 export const clearSessionCookie = (reply: FastifyReply): void =>
-  void reply.clearCookie(COOKIE, { path: COOKIE_PATH });
+  void reply.clearCookie(hiddenHalf, { path }).clearCookie(removableHalf, { path });
 
 export async function signOut({ db }: Services, reply: FastifyReply): Promise<void> {
   await db.delete(sessions).where(isSessionOf(reply.request));

@@ -63,3 +63,7 @@ export async function refund({ db }: Counting, allowance: Allowance, who: string
     .set({ count: sql`${rateCounts.count} - 1` })
     .where(and(eq(rateCounts.key, `${allowance}:${who}`), gt(rateCounts.count, 0)));
 }
+
+export async function startAfresh({ db }: Counting, allowance: Allowance, who: string): Promise<void> {
+  await db.delete(rateCounts).where(eq(rateCounts.key, `${allowance}:${who}`));
+}

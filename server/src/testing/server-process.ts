@@ -60,6 +60,16 @@ export function spawnServer(
       codesUsed.set(email, used + 1);
       return printed(() => output.split(`Sign-in code for ${email}: `)[used + 1]?.match(/^\d{6}/)?.[0]);
     },
+    /** The spare code printed with the newest code for this address. */
+    spareCodeFor: (email: string) =>
+      printed(
+        () =>
+          output
+            .split(`Sign-in code for ${email}: `)
+            .slice(1)
+            .at(-1)
+            ?.match(/Spare code: (\S+)\n/)?.[1],
+      ),
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exited;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildApp } from '../app';
+import type { Mailer } from '../auth/mailer';
 import { createServices, type Services } from '../services';
 import { readSettings } from '../settings';
 import { openTestStore } from './store';
@@ -35,12 +36,17 @@ export async function startTestServer(
 ) {
   const store = await openTestStore();
   const codes = new Map<string, string>();
+  const spareCodes = new Map<string, string>();
+  const mailer: Mailer = {
+    async sendCode(email, code, spareCode) {
+      codes.set(email, code);
+      spareCodes.set(email, spareCode);
+    },
+  };
   const clock = { now: new Date('2027-01-04T12:00:00Z') };
   const services: Services = {
     ...(await createServices(readSettings({ PROXY_COUNT: '1', ...options.env }), store)),
-    ...(options.env?.SMTP_URL
-      ? {}
-      : { mailer: { sendCode: async (email, code) => void codes.set(email, code) } }),
+    ...(!options.env?.SMTP_URL && { mailer }),
     now: () => clock.now,
     ...options.services,
   };
@@ -113,5 +119,5 @@ export async function startTestServer(
     await store.close();
   }
 
-  return { url, app, services, codes, clock, caller, signIn, member, befriend, close };
+  return { url, app, services, codes, spareCodes, clock, caller, signIn, member, befriend, close };
 }

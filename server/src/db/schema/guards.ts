@@ -1,4 +1,4 @@
-import { integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
 import { WITH_ZONE } from './columns';
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -7,6 +7,16 @@ export const signInCodes = pgTable('sign_in_codes', {
   tries: integer().notNull().default(0),
   expiresAt: timestamp(WITH_ZONE).notNull(),
 });
+
+export const spareCodes = pgTable(
+  'spare_codes',
+  {
+    emailHash: text().notNull(),
+    codeHash: text().notNull(),
+    expiresAt: timestamp(WITH_ZONE).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.emailHash, table.codeHash] })],
+);
 
 /** Unlogged, so that counting a request costs no disk sync. */
 export const rateCounts = pgTable('rate_counts', {
