@@ -94,7 +94,6 @@ export const ownPlanListSchema = z.object({ plans: z.array(planSchema), places: 
 export type OwnPlanList = z.infer<typeof ownPlanListSchema>;
 
 export const ownPlanSchema = planSchema.extend({ place: placeSchema });
-export type OwnPlan = z.infer<typeof ownPlanSchema>;
 
 /** Someone else's plan, cut to what the viewer may see. */
 export const seenPlanSchema = z.object({

@@ -49,7 +49,7 @@ const belongsOnTab = (plan: PlanFacts, groupId: string | undefined): boolean =>
   (plan.audience === 'selected' && plan.groupIds.includes(groupId));
 
 /** The same for both friends, and for as long as the two plans meet at that level. */
-export const crossingId = (planId: string, otherPlanId: string, level: CrossingLevel): string =>
+const crossingId = (planId: string, otherPlanId: string, level: CrossingLevel): string =>
   planId < otherPlanId ? `${planId}_${otherPlanId}_${level}` : `${otherPlanId}_${planId}_${level}`;
 
 /**

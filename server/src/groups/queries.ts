@@ -17,7 +17,7 @@ export const isMembership = (groupId: string, userId: string): SQL =>
   and(eq(groupMembers.groupId, groupId), eq(groupMembers.userId, userId))!;
 
 export const isPending = eq(joinRequests.status, 'pending');
-export const BY_STANDING = [asc(groupMembers.joinedAt), asc(groupMembers.userId)];
+const BY_STANDING = [asc(groupMembers.joinedAt), asc(groupMembers.userId)];
 
 /** Longest-standing first. */
 export const membersOf = (db: Database, groupId: string): Promise<Membership[]> =>

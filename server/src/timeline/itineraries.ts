@@ -11,7 +11,7 @@ export interface Itinerary {
   stays: readonly Stay[];
 }
 
-/** About 100 MB, which holds some 10,000 people with 20 plans each. */
+/** About 75 MB, which holds some 10,000 people with 20 plans each. */
 const MOST_STAYS = 400_000;
 
 // Plans are read by every friend and seldom change. Stamps are random, so one that matches the
