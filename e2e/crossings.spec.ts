@@ -1,6 +1,6 @@
 import { spanInWords } from '@timeline/core/day-words';
 import { befriend, expect, expectAccessible, savePlan, test } from './support/fixtures';
-import { badgesIn, DAY_WIDTH, rowOf, sentencesOf } from './support/grid';
+import { DAY_WIDTH, expectIn, rowOf, seenIn, sentencesOf } from './support/grid';
 import {
   addTrip,
   button,
@@ -29,11 +29,12 @@ test('a trip shows as five days away, and then home again', async ({ person, vis
   await expect(sentencesOf(page, 'You')).toHaveAccessibleName(
     `You. Today at home in Copenhagen. Away in London, ${inWords(-15, -11)}.`,
   );
-  const trip = (await page.getByTestId('trip').boundingBox())!;
-  const homeAgain = (await page.getByTestId('home').nth(1).boundingBox())!;
+  await expectIn(rowOf(page, 'You'), 'labels').toContain('London');
+  const { trips, homes, all } = await seenIn(rowOf(page, 'You'));
+  const [trip, homeAgain] = [trips[0], homes[1]];
   expect(Math.round(trip.width / DAY_WIDTH)).toBe(5);
   expect(homeAgain.x - trip.x - trip.width).toBeCloseTo(2);
-  await expect(rowOf(page, 'You').getByText('Copenhagen')).toHaveCount(2);
+  expect(all.filter(({ text }) => text === 'Copenhagen')).toHaveLength(2);
 });
 
 test('two Lisbon trips cross on their three shared days, live for both, with one alert each', async ({
@@ -52,8 +53,7 @@ test('two Lisbon trips cross on their three shared days, live for both, with one
     [his, 'Ana'],
   ] as const) {
     await expect(button(page, /^Next crossing/)).toContainText(`${friend} in Lisbon${inWords(-8, -6)}`);
-    await expect(badgesIn(rowOf(page, 'You'))).toBeVisible();
-    await expect(badgesIn(rowOf(page, friend))).toBeVisible();
+    for (const name of ['You', friend]) await expectIn(rowOf(page, name), 'badges').toEqual(['city']);
   }
   for (const each of [ana, ben]) expect(await crossingAlertsOf(each)).toHaveLength(1);
 
@@ -76,8 +76,7 @@ test('Bangkok and Chiang Mai cross at country level', async ({ person, visit }) 
     [await visit(ben), 'Ana'],
   ] as const) {
     await expect(page.getByText(`${friend} in Thailand`)).toBeVisible();
-    await expect(page.getByTestId('country-badge')).toHaveCount(2);
-    await expect(page.getByTestId('city-badge')).toHaveCount(0);
+    for (const name of ['You', friend]) await expectIn(rowOf(page, name), 'badges').toEqual(['country']);
   }
 });
 
@@ -92,10 +91,10 @@ test('a trip hidden from a friend is a blank to them, and crosses nothing', asyn
 
   const his = await visit(ben);
   await expect(sentencesOf(his, 'Ana')).toHaveAccessibleName('Ana. Today at home in Köln.');
-  const bands = rowOf(his, 'Ana').getByTestId('home');
-  const [before, after] = [(await bands.first().boundingBox())!, (await bands.last().boundingBox())!];
+  await expectIn(rowOf(his, 'Ana'), 'homes').toHaveLength(2);
+  const [before, after] = (await seenIn(rowOf(his, 'Ana'))).homes;
   expect(Math.round((after.x - before.x - before.width) / DAY_WIDTH)).toBe(5);
-  await expect(rowOf(his, 'Ana').getByTestId('trip')).toHaveCount(0);
-  await expect(his.getByTestId(/-badge$/)).toHaveCount(0);
+  expect(await seenIn(rowOf(his, 'Ana'))).toMatchObject({ trips: [], badges: [] });
+  expect((await seenIn(rowOf(his, 'You'))).badges).toEqual([]);
   for (const each of [ana, ben]) expect(await crossingAlertsOf(each)).toEqual([]);
 });

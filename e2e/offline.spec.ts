@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { befriend, expect, expectAccessible, savePlan, test as base } from './support/fixtures';
+import { tapFirstTrip } from './support/grid';
 import {
   addTrip,
   button,
@@ -48,7 +49,7 @@ async function reconnect(page: Page) {
 }
 
 async function editFirstTrip(page: Page) {
-  await page.getByTestId('own-row').getByTestId('trip').first().click({ force: true });
+  await tapFirstTrip(page.getByTestId('own-row'));
   await button(page, 'Edit plan').click();
 }
 

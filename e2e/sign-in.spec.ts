@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { clientOf } from '../server/src/testing/remote-people';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { expectIn } from './support/grid';
 
 const newHandle = () => `n${randomUUID().slice(0, 8)}`;
 
@@ -36,8 +37,8 @@ test('a newcomer finds Köln as "Koeln", and the timeline shows one row with its
   await fillInProfile(page, handle);
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Open my timeline' }).click();
-  await expect(page.getByTestId('own-row')).toContainText('Köln');
-  await expect(page.getByTestId('home')).toHaveCount(1);
+  await expectIn(page.getByTestId('own-row'), 'labels').toEqual(['Köln']);
+  await expectIn(page.getByTestId('own-row'), 'homes').toHaveLength(1);
   await expect(page.getByTestId('row')).toHaveCount(0);
 });
 

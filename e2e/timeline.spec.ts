@@ -1,6 +1,16 @@
-import { dayInWords } from '@timeline/core/day-words';
+import { dayInWords, spanInWords } from '@timeline/core/day-words';
 import { befriend, DESKTOP, expect, expectAccessible, savePlan, test } from './support/fixtures';
-import { DAY_WIDTH, pointOn, rowOf, scrolled, sentencesOf, tapOn } from './support/grid';
+import {
+  DAY_WIDTH,
+  expectIn,
+  pointOn,
+  rowOf,
+  scrolled,
+  seenIn,
+  sentencesOf,
+  stripeOn,
+  tapOn,
+} from './support/grid';
 import { button, day, days } from './support/planning';
 
 async function circle(person, extras = 0) {
@@ -25,19 +35,22 @@ test('a link scrolls to a far plan and tints it; zooming keeps it in view; Today
   const far = await savePlan(ben, { city: 'Tokyo', ...days(400, 406) });
   const page = await visit(ana, `/?plan=${far.id}`);
   await page.getByRole('dialog', { name: 'Tokyo' }).getByRole('button', { name: 'Close' }).click();
-  const bar = page.locator(`[data-plan="${far.id}"]`);
-  await expect(bar).toBeInViewport();
-  const { x } = (await bar.boundingBox())!;
-  expect((await page.getByTestId('tinted-days').first().boundingBox())!.x).toBeCloseTo(x - 1);
-  await expect(rowOf(page, 'Inês').getByText('Lisbon')).toBeInViewport({ ratio: 1 });
+  await expectIn(rowOf(page, 'Ben'), 'labels').toContain('Tokyo');
+  const [{ x }] = (await seenIn(rowOf(page, 'Ben'))).trips;
+  await stripeOn(page, (stripe) => stripe.x === x - 1 && Math.round(stripe.width / DAY_WIDTH) === 7);
+  await expectIn(rowOf(page, 'Inês'), 'labels').toEqual(['Lisbon']);
 
-  for (const name of ['Season', 'Year', 'Month']) {
+  for (const [name, width] of [
+    ['Season', 20],
+    ['Year', 4],
+    ['Month', 70],
+  ] as const) {
     await page.getByRole('radio', { name }).click();
-    await expect(bar).toBeInViewport();
+    await expectIn(rowOf(page, 'Ben'), 'trips').toMatchObject([{ width: expect.closeTo(width, -0.5) }]);
   }
-  expect((await bar.boundingBox())!.x).toBeCloseTo(x);
+  await expectIn(rowOf(page, 'Ben'), 'trips').toMatchObject([{ x }]);
   await page.getByRole('button', { name: 'Today', exact: true }).click();
-  await expect(page.getByTestId('today-mark')).toBeInViewport();
+  await expectIn(rowOf(page, 'Ben'), 'labels').toContain('Lisbon');
 });
 
 test('scrolling back loads an earlier year', async ({ person, visit }) => {
@@ -46,18 +59,22 @@ test('scrolling back loads an earlier year', async ({ person, visit }) => {
   const page = await visit(ana);
   await expect(rowOf(page, 'Ben')).toBeVisible();
   await page.getByTestId('grid').evaluate((grid, by) => grid.scrollBy(by, 0), -402 * DAY_WIDTH);
-  await expect(rowOf(page, 'Ben').getByText('Tokyo')).toBeInViewport();
+  await expectIn(rowOf(page, 'Ben'), 'labels').toContain('Tokyo');
 });
 
 test('search finds people and cities', async ({ person, visit }) => {
   const page = await visit((await circle(person)).ana);
-  await expect(rowOf(page, 'Jonas')).toContainText('same city');
+  await expectIn(rowOf(page, 'Jonas'), 'name').toEqual(['Jonas', 'same city']);
+  const names = async () =>
+    Promise.all((await page.getByTestId('row').all()).map(async (row) => (await seenIn(row)).name[0]));
   await button(page, 'Search').click();
   const box = page.getByRole('textbox', { name: 'Search by person or city' });
   await box.fill('ines');
-  await expect(page.getByTestId('row')).toHaveText([/Inês/]);
+  await expect(page.getByTestId('row')).toHaveCount(1);
+  await expect.poll(names).toEqual(['Inês']);
   await box.fill('LISBON');
-  await expect(page.getByTestId('row')).toHaveText([/Ben/, /Inês/]);
+  await expect(page.getByTestId('row')).toHaveCount(2);
+  await expect.poll(names).toEqual(['Ben', 'Inês']);
   await box.fill('Atlantis');
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await box.press('Escape');
@@ -100,7 +117,7 @@ for (const pointer of ['mouse', 'finger']) {
     } else {
       const screen = await page.context().newCDPSession(page);
       await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-      await expect(page.getByTestId('dragged-days')).toBeVisible();
+      await expectIn(page.getByTestId('ruler'), 'labels').toContain(spanInWords(days(-14, -14), day(-20)));
       await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [to] });
       await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
@@ -116,9 +133,8 @@ test('on a desktop, keys and the wheel reach every row and day, and a plan opens
 }) => {
   const page = await visit((await circle(person, 35)).ana, '/', { viewport: DESKTOP });
   await expect(page.getByRole('complementary')).toContainText('Ben and Inês in Lisbon');
-  const badge = rowOf(page, 'You').getByTestId('city-badge');
-  const [disc, count] = [(await badge.boundingBox())!, (await badge.getByText('2').boundingBox())!];
-  expect(count.x + count.width / 2).toBeCloseTo(disc.x + disc.width / 2);
+  await expectIn(rowOf(page, 'You'), 'badges').toEqual(['city']);
+  await expectIn(rowOf(page, 'You'), 'labels').toContain('2');
   await expectAccessible(page);
   expect(await page.getByTestId('row').count()).toBeLessThan(30);
   const start = await scrolled(page);
@@ -155,7 +171,9 @@ test('large text grows the rows, on a small dark screen with reduced motion', as
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
   await page.reload();
-  await expect(rowOf(page, 'Ben').getByText('Ben')).toHaveCSS('font-size', '21px');
+  await expectIn(rowOf(page, 'Ben'), 'all').toContainEqual(
+    expect.objectContaining({ text: 'Ben', size: 21 }),
+  );
   expect((await rowOf(page, 'Ben').boundingBox())!.height).toBeGreaterThan(60);
   await expect(page.getByRole('button', { name: 'Today', exact: true })).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
@@ -172,9 +190,12 @@ for (const [timezoneId, today] of [
     await savePlan(ana, { city: 'Lisbon', startDate: '2027-03-27', endDate: '2027-04-05' });
     const page = await visit(ana, '/', { timezoneId, today: '2027-03-22' });
     await expect(sentencesOf(page, 'You')).toHaveAccessibleName(/Away in Lisbon, Sat 27 Mar – Mon 5 Apr\.$/);
-    await expect(page.getByTestId('today-mark')).toHaveText(today.slice(8));
+    await expectIn(page.getByTestId('ruler'), 'all').toContainEqual(
+      expect.objectContaining({ text: today.slice(8), colour: '#ffffff' }),
+    );
 
-    const bar = (await page.getByTestId('trip').boundingBox())!;
+    await expectIn(rowOf(page, 'You'), 'trips').toHaveLength(1);
+    const [bar] = (await seenIn(rowOf(page, 'You'))).trips;
     const first = await pointOn(rowOf(page, 'You'), '2027-03-27', today);
     expect(Math.abs(bar.x + DAY_WIDTH / 2 - first.x)).toBeLessThan(2.5);
     expect(Math.round(bar.width / DAY_WIDTH)).toBe(10);

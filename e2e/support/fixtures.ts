@@ -9,6 +9,7 @@ import {
 import { createPerson, type RemotePerson } from '../../server/src/testing/remote-people';
 import type { ServerProcess } from '../../server/src/testing/server-process';
 import { spawnTestServer } from '../../server/src/testing/spawn-test-server';
+import { watchCanvases } from './canvas';
 import { collectProblems, openApp, type VisitOptions } from './visit';
 
 export { befriend, placeIdOf, savePlan } from '../../server/src/testing/remote-people';
@@ -48,6 +49,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       const context = await browser.newContext({ baseURL: server.url, ...options });
       contexts.push(context);
       await collectProblems(context, problems);
+      await watchCanvases(context);
       return openApp(context, new URL(path, server.url), person, { today });
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -9,17 +9,23 @@ import { corner, typeface } from '@/theme/tokens';
 
 export type Face = Pick<Person, 'displayName' | 'colourPairId' | 'photoUrl'>;
 
+export function initialOf({ displayName }: Face): string {
+  const [initial = ''] = splitGraphemes(displayName);
+  return initial.toUpperCase();
+}
+
+export const initialSize = (avatarSize: number): number => Math.max(11, avatarSize * 0.4);
+
 /** A person's photo over their initial and colour. Decoration only: put their name beside it. */
 export function Avatar({ person, size = 40 }: { person: Face; size?: number }): ReactElement {
   const { solid, solidLabel } = usePairShades(person.colourPairId);
-  const [initial = ''] = splitGraphemes(person.displayName);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: solid }]}>
       <Text
         allowFontScaling={false}
-        style={[styles.initial, { color: solidLabel, fontSize: Math.max(11, size * 0.4) }]}
+        style={[styles.initial, { color: solidLabel, fontSize: initialSize(size) }]}
       >
-        {initial.toUpperCase()}
+        {initialOf(person)}
       </Text>
       {!!person.photoUrl && (
         <Image

@@ -3,15 +3,15 @@ import type { GetTogether } from '@timeline/core/timeline/get-togethers';
 import type { Meeting } from '@timeline/core/timeline/meetings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { useColours } from '@/theme/themed';
 import { useToday } from '@/utils/use-today';
-import { CrossingBadge } from './grid/crossing-badge';
-import { BADGE_SIZE } from './grid/marks';
+import { badgeEmblem } from './grid/badge';
+import { EmblemView } from './grid/emblem-view';
 import { meetingInWords } from './words';
 
 interface Props {
@@ -37,8 +37,8 @@ export function CrossingList({ coming, onOpen, header }: Props): ReactElement {
       subtitle={meetingInWords(meeting, together, today)}
       leading={<Avatar person={meeting.friend} size={36} />}
       mark={
-        <View aria-hidden style={styles.badge}>
-          <CrossingBadge level={meeting.level} count={1} colours={colours} />
+        <View aria-hidden>
+          <EmblemView {...badgeEmblem(meeting.level, 1, colours)} />
         </View>
       }
       onPress={() => onOpen(together.atHome ? meeting.friendPlanId : together.planId)}
@@ -54,5 +54,3 @@ export function CrossingList({ coming, onOpen, header }: Props): ReactElement {
   }));
   return <CardList sections={sections} header={header} />;
 }
-
-const styles = StyleSheet.create({ badge: { width: BADGE_SIZE, height: BADGE_SIZE } });

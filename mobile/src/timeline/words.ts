@@ -7,7 +7,8 @@ import { movesOf } from '@timeline/core/timeline/order';
 import type { Segment } from '@timeline/core/timeline/schemas';
 import { segmentOn } from '@timeline/core/timeline/whereabouts';
 import { i18n } from '@/i18n/i18n';
-import { cityOf, firstName, type Lane } from './grid/lanes';
+import { cityOf, type Lane } from './grid/lanes';
+import { firstName } from './grid/namesakes';
 
 const { t } = i18n;
 

@@ -3,12 +3,13 @@ import type { PlacesById } from '@timeline/core/places/schemas';
 import { orderedRows } from '@timeline/core/timeline/order';
 import type { Crossing, Row, Segment, Timeline } from '@timeline/core/timeline/schemas';
 import { matching } from '@/utils/matching';
+import { namesakeClues } from './namesakes';
 
 /** A row with all that is drawn on it. */
 export interface Lane extends Row {
   own: boolean;
-  /** The first name, with an initial where two friends share it. */
-  shortName: string;
+  /** What tells this friend from others whose name looks the same: in a narrow column, and in a roomy one. */
+  clues: { narrow?: string; roomy?: string };
   places: PlacesById;
   /** Without the crossings of two homes. */
   crossings: Crossing[];
@@ -19,19 +20,6 @@ export interface Lane extends Row {
 }
 
 export const cityOf = ({ places }: Lane, { placeId }: Segment): string => places[placeId]?.name ?? '';
-
-export const firstName = (displayName: string): string => displayName.split(' ')[0]!;
-
-function shortNamer(rows: readonly Row[]): (displayName: string) => string {
-  const uses = new Map<string, number>();
-  for (const { user } of rows)
-    uses.set(firstName(user.displayName), (uses.get(firstName(user.displayName)) ?? 0) + 1);
-  return (displayName) => {
-    const [first = '', ...rest] = displayName.split(' ');
-    const [initial] = rest[rest.length - 1] ?? '';
-    return initial && uses.get(first)! > 1 ? `${first} ${initial}` : first;
-  };
-}
 
 function neighbourOf(crossings: readonly Crossing[], today: Day): Lane['neighbour'] {
   const current = crossings.find(
@@ -44,13 +32,13 @@ function neighbourOf(crossings: readonly Crossing[], today: Day): Lane['neighbou
 export function lanesOf(timeline: Timeline, today: Day): Lane[] {
   const crossingsWith = new Map<string, Crossing[]>(timeline.rows.map(({ user }) => [user.id, []]));
   for (const crossing of timeline.crossings) crossingsWith.get(crossing.friendId)?.push(crossing);
-  const shorten = shortNamer(timeline.rows.slice(1));
+  const { narrow, roomy } = namesakeClues(timeline, today);
   return orderedRows(timeline, today).map((row, index) => {
     const crossings = index === 0 ? timeline.crossings : crossingsWith.get(row.user.id)!;
     return {
       ...row,
       own: index === 0,
-      shortName: shorten(row.user.displayName),
+      clues: { narrow: narrow.get(row.user.id), roomy: roomy.get(row.user.id) },
       places: timeline.places,
       crossings: crossings.filter(({ bothHome }) => !bothHome),
       neighbour: index === 0 ? undefined : neighbourOf(crossings, today),

@@ -106,14 +106,41 @@ test('badges count friends by level on the viewer’s trip, mark each friend’s
 
 describe('rows', () => {
   const lanes = lanesOf(timelineOf(CIRCLE), TODAY);
-  const found = (typed) => searchLanes(lanes.slice(1), typed).map(({ shortName }) => shortName);
+  const found = (typed) => searchLanes(lanes.slice(1), typed).map(({ user }) => user.displayName);
 
   test('are found by name, city or country, however it is typed', () => {
     expect(found(' INES')).toEqual(['Inês']);
-    expect(found('lisb')).toEqual(['Ben O', 'Inês']);
-    expect(found('portugal')).toEqual(['Ben O', 'Inês', 'Tomás']);
-    expect(found('koln')).toEqual(['Ben W']);
+    expect(found('lisb')).toEqual(['Ben Okafor', 'Inês']);
+    expect(found('portugal')).toEqual(['Ben Okafor', 'Inês', 'Tomás']);
+    expect(found('koln')).toEqual(['Ben Weber']);
     expect(found('atlantis')).toEqual([]);
+  });
+
+  test('whose names would look the same are told apart by surname, its last part, home or number', () => {
+    const timeline = timelineOf({
+      'Ben Viewer': ['Köln'],
+      'Ben Okafor': ['Oslo'],
+      'Niran Chaiyasithichok': ['Oslo'],
+      'Niran Chaiyasithichok-Lee': ['Oslo'],
+      'Maximiliane Abel': ['Oslo'],
+      'Maximilian Zorn': ['Oslo'],
+      a: ['Oslo'],
+      b: ['Porto'],
+      c: ['Porto'],
+    });
+    for (const { user } of timeline.rows) if (user.id.length === 1) user.displayName = 'Sam Lee';
+    const clues = lanesOf(timeline, TODAY).map(({ user, clues }) => [user.id, [clues.narrow, clues.roomy]]);
+    expect(Object.fromEntries(clues)).toEqual({
+      'Ben Viewer': [undefined, undefined],
+      'Ben Okafor': [undefined, undefined],
+      'Niran Chaiyasithichok': ['Chaiyasithichok', 'Chaiyasithichok'],
+      'Niran Chaiyasithichok-Lee': ['Lee', 'Lee'],
+      'Maximiliane Abel': ['Abel', undefined],
+      'Maximilian Zorn': ['Zorn', undefined],
+      a: ['Oslo', 'Oslo'],
+      b: ['#1', '#1'],
+      c: ['#2', '#2'],
+    });
   });
 
   test('note a neighbour, or when someone is in the city searched for', () => {

@@ -8,6 +8,8 @@ const DAYS_IN_VIEW: Record<Zoom, number> = { month: 28, season: 92, year: 366 };
 const NARROWEST_MONTH_DAY = 10;
 const WIDEST_DAY = 30;
 const ROOMY_FROM = 640;
+/** The grid's type grows with the system's setting, up to double. */
+const LARGEST_TEXT = 2;
 
 /** Where days and rows fall on the grid. Every x counts from the grid's left edge, so the names come first. */
 export interface Scale {
@@ -26,7 +28,8 @@ export interface Scale {
   textScale: number;
 }
 
-export function createScale(zoom: Zoom, extent: Span, width: number, textScale = 1): Scale {
+export function createScale(zoom: Zoom, extent: Span, width: number, fontScale = 1): Scale {
+  const textScale = Math.min(Math.max(fontScale, 1), LARGEST_TEXT);
   const roomy = width >= ROOMY_FROM;
   const nameWidth = Math.round(Math.min((roomy ? 172 : 104) * textScale, width * 0.4));
   const viewWidth = width - nameWidth;
@@ -46,6 +49,15 @@ export function createScale(zoom: Zoom, extent: Span, width: number, textScale =
     rowHeight: Math.round(36 + 16 * textScale + 12 * (textScale - 1)),
     textScale,
   };
+}
+
+/** The ruler, the viewer's row and the line under them. */
+export const headHeight = ({ rulerHeight, rowHeight }: Scale): number => rulerHeight + rowHeight + 1;
+
+/** Where a trip's bar, or a home band, lies in its row. */
+export function barFrame({ rowHeight, textScale }: Scale, solid: boolean): { top: number; height: number } {
+  const height = Math.round((solid ? 14 : 8) + 16 * textScale);
+  return { top: Math.round((rowHeight - height) / 2) + 2, height };
 }
 
 /** The left edge of a day, given by its number. */

@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { Ref } from 'react';
 import type { Lane } from './lanes';
-import type { Scale } from './scale';
+import type { Stretch } from './scale';
+import type { Look, Strip, Stripe } from './shapes';
+import type { Drag } from './use-dragged-days';
 
 export interface ScrollerHandle {
   scrollSideways: (offset: number, animated: boolean) => void;
@@ -8,14 +10,22 @@ export interface ScrollerHandle {
   showLane: (index: number) => void;
 }
 
+/** Everything on the grid. */
+export interface Scene extends Look {
+  height: number;
+  backdrop: (stretch: Stretch) => Stripe[];
+  ruler: Strip;
+  /** The viewer's row, which stays at the top with the ruler. */
+  own: Strip;
+  lanes: readonly Lane[];
+  stripOf: (lane: Lane) => Strip;
+}
+
 export interface ScrollerProps {
   ref: Ref<ScrollerHandle>;
-  scale: Scale;
-  height: number;
-  /** The ruler and the viewer's own row, which stay at the top. */
-  head: ReactNode;
-  backdrop: ReactNode;
-  lanes: readonly Lane[];
-  renderLane: (lane: Lane) => ReactElement;
+  scene: Scene;
+  /** The days on screen or near it. */
+  near: Stretch;
+  drag: Drag;
   onSideways: (offset: number) => void;
 }

@@ -4,34 +4,26 @@ import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } fro
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useListPadding } from '@/components/page';
-import { themed, useColours } from '@/theme/themed';
+import { themed } from '@/theme/themed';
+import { BACKDROP_RISE } from './backdrop';
 import type { Lane } from './lanes';
+import { DragArea } from './phone/drag-area';
+import { SidewaysOffset } from './phone/shape-view';
+import { Pinned, StripView } from './phone/strip-view';
 import type { ScrollerProps } from './scroller-props';
-import { Pinned, Sideways } from './surface';
 
 const SidewaysScroll = Animated.createAnimatedComponent(ScrollView);
 const NEVER_ANCHOR = { disabled: true };
 
-export function Scroller({
-  ref,
-  scale,
-  height,
-  head,
-  backdrop,
-  lanes,
-  renderLane,
-  onSideways,
-}: ScrollerProps): ReactElement {
+export function Scroller({ ref, scene, near, drag, onSideways }: ScrollerProps): ReactElement {
   const styles = useLook();
-  const colours = useColours();
   const { paddingBottom } = useListPadding();
   const scroll = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<Lane>>(null);
   const laidOutWidth = useRef(0);
   const waitingOffset = useRef<number>(undefined);
   const [offset] = useState(() => new Animated.Value(0));
-  const { nameWidth, viewWidth, fullWidth } = scale;
-  const sideways = useMemo(() => ({ offset, nameWidth, viewWidth }), [offset, nameWidth, viewWidth]);
+  const { nameWidth, fullWidth, rulerHeight } = scene.scale;
 
   const onScroll = useMemo(
     () =>
@@ -67,7 +59,7 @@ export function Scroller({
   };
 
   return (
-    <Sideways value={sideways}>
+    <SidewaysOffset value={offset}>
       <SidewaysScroll
         ref={scroll}
         testID="grid"
@@ -80,17 +72,28 @@ export function Scroller({
         onScroll={onScroll}
         onContentSizeChange={finishJump}
       >
-        <View style={{ width: fullWidth, height }}>
-          <View aria-hidden style={styles.backdrop}>
-            {backdrop}
-            <Pinned width={nameWidth} colour={colours.card} edge={colours.line} />
+        <View style={{ width: fullWidth, height: scene.height }}>
+          <View aria-hidden style={[styles.backdrop, { top: rulerHeight - BACKDROP_RISE }]}>
+            {scene.backdrop(near).map(({ left, width, colour, testID }, at) => (
+              <View
+                key={at}
+                testID={testID}
+                style={[styles.stripe, { left, width, backgroundColor: colour }]}
+              />
+            ))}
+            <Pinned width={nameWidth} />
           </View>
-          <View style={styles.head}>{head}</View>
+          <View style={styles.head}>
+            <StripView strip={scene.ruler} {...{ near, nameWidth }} />
+            <DragArea {...drag}>
+              <StripView strip={scene.own} {...{ near, nameWidth }} />
+            </DragArea>
+          </View>
           <FlashList
             ref={list}
-            data={lanes}
+            data={scene.lanes}
             keyExtractor={({ user }) => user.id}
-            renderItem={({ item }) => renderLane(item)}
+            renderItem={({ item }) => <StripView strip={scene.stripOf(item)} {...{ near, nameWidth }} />}
             maintainVisibleContentPosition={NEVER_ANCHOR}
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
@@ -100,11 +103,12 @@ export function Scroller({
           />
         </View>
       </SidewaysScroll>
-    </Sideways>
+    </SidewaysOffset>
   );
 }
 
 const useLook = themed((colours) => ({
-  backdrop: { position: 'absolute', inset: 0, zIndex: 0, pointerEvents: 'none' },
-  head: { borderBottomWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, zIndex: 0, pointerEvents: 'none' },
+  stripe: { position: 'absolute', top: 0, bottom: 0 },
+  head: { borderBottomWidth: 1, borderColor: colours.line },
 }));

@@ -7,7 +7,6 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
-  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -15,19 +14,20 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
+import { useScheme } from '@/theme/appearance';
 import { themed } from '@/theme/themed';
 import { useToday } from '@/utils/use-today';
-import { Backdrop, type Tint } from './backdrop';
+import { backdropOf, type Tint } from './backdrop';
 import { oneDay } from './calendar';
-import { type LaneProps, LaneView } from './lane-view';
-import { type Lane, lanesOf, searchLanes } from './lanes';
-import { OwnLane } from './own-lane';
-import { Ruler } from './ruler';
-import { createScale, daysIn, type Zoom } from './scale';
+import { laneStrips, type OnChoose } from './lane-strip';
+import { lanesOf, searchLanes } from './lanes';
+import { rulerStrip } from './ruler';
+import { createScale, daysIn, headHeight, type Zoom } from './scale';
 import { Scroller } from './scroller';
-import type { ScrollerHandle } from './scroller-props';
-import { useTextScale } from './surface';
+import type { Scene, ScrollerHandle } from './scroller-props';
+import { useDraggedDays } from './use-dragged-days';
+import { useFontScale } from './use-font-scale';
 import { useSideways } from './use-sideways';
 
 /** The grid runs this far to each side of today, and grows by as much again whenever an end is reached. */
@@ -40,30 +40,26 @@ export interface GridHandle {
 }
 
 interface Props {
-  ref?: Ref<GridHandle>;
+  ref: Ref<GridHandle>;
   /** Its first row is pinned, as the viewer's. */
   timeline: Timeline;
-  zoom?: Zoom;
-  /** The day in view at first; today if left out. */
-  opensOn?: Day;
+  zoom: Zoom;
   search?: string;
   selectedPlanId?: string;
   /** Scrolls to these days and to this plan's row, once for each plan. */
   reveal?: { planId: string; days: Span };
-  pendingIds?: ReadonlySet<string>;
+  pendingIds: ReadonlySet<string>;
   tint?: Tint;
   /** Shown when there is no row under the first. */
-  empty?: ReactNode;
-  onChoose?: LaneProps['onChoose'];
-  onDay?: (day: Day) => void;
-  onDragTrip?: (days: Span) => void;
+  empty: ReactNode;
+  onChoose: OnChoose;
+  onDay: (day: Day) => void;
+  onDragTrip: (days: Span) => void;
   /** The days on screen or near it, for loading. */
-  onDaysNear?: (days: Span) => void;
+  onDaysNear: (days: Span) => void;
 }
 
-const ignore = (): void => {};
-
-/** People down the side and days across. It fills its parent; the ruler and one row take 101 points. */
+/** People down the side and days across. It fills its parent. */
 export function TimelineGrid(props: Props): ReactElement {
   const styles = useLook();
   const [frame, setFrame] = useState<{ width: number; height: number }>();
@@ -82,15 +78,14 @@ export function TimelineGrid(props: Props): ReactElement {
 function MeasuredGrid({
   ref,
   timeline,
-  zoom = 'month',
-  opensOn,
+  zoom,
   search = '',
   selectedPlanId,
   reveal,
   pendingIds,
   tint,
   empty,
-  onChoose = ignore,
+  onChoose,
   onDay,
   onDragTrip,
   onDaysNear,
@@ -99,27 +94,20 @@ function MeasuredGrid({
 }: Props & { width: number; height: number }): ReactElement {
   const styles = useLook();
   const today = useToday();
-  const textScale = useTextScale();
+  const scheme = useScheme();
+  const fontScale = useFontScale();
   const scroller = useRef<ScrollerHandle>(null);
-  const [extent, setExtent] = useState(() =>
-    widened(outerSpan([oneDay(today), oneDay(opensOn ?? today)]), REACH_DAYS),
-  );
-  const scale = useMemo(() => createScale(zoom, extent, width, textScale), [zoom, extent, width, textScale]);
-  const { drawn, onSideways, daysInView, goTo, show, turn } = useSideways(
-    scroller,
-    scale,
-    today,
-    opensOn ?? today,
-  );
+  const [extent, setExtent] = useState(() => widened(oneDay(today), REACH_DAYS));
+  const scale = useMemo(() => createScale(zoom, extent, width, fontScale), [zoom, extent, width, fontScale]);
+  const { near, onSideways, daysInView, goTo, show, turn } = useSideways(scroller, scale, today);
 
   const everyone = useMemo(() => lanesOf(timeline, today), [timeline, today]);
-  const own = everyone[0];
   const lanes = useMemo(() => searchLanes(everyone.slice(1), search), [everyone, search]);
 
-  const near = useMemo(() => daysIn(scale, drawn), [scale, drawn]);
-  useEffect(() => onDaysNear?.(near), [near, onDaysNear]);
-  if (near.startDate === extent.startDate || near.endDate === extent.endDate) {
-    const grown = outerSpan([extent, widened(near, REACH_DAYS)]);
+  const daysNear = useMemo(() => daysIn(scale, near), [scale, near]);
+  useEffect(() => onDaysNear(daysNear), [daysNear, onDaysNear]);
+  if (daysNear.startDate === extent.startDate || daysNear.endDate === extent.endDate) {
+    const grown = outerSpan([extent, widened(daysNear, REACH_DAYS)]);
     if (grown.startDate !== extent.startDate || grown.endDate !== extent.endDate) setExtent(grown);
   }
 
@@ -132,51 +120,34 @@ function MeasuredGrid({
   });
   useEffect(() => bringIntoView(), [reveal?.planId]);
 
-  const renderLane = useCallback(
-    (lane: Lane) => <LaneView {...{ lane, scale, drawn, today, selectedPlanId, onChoose }} />,
-    [scale, drawn, today, selectedPlanId, onChoose],
+  const look = useMemo(() => ({ scale, scheme, today }), [scale, scheme, today]);
+  const stripOf = useMemo(
+    () => laneStrips({ ...look, selectedPlanId, pendingIds }, onChoose),
+    [look, selectedPlanId, pendingIds, onChoose],
   );
+  const { drag, dragged } = useDraggedDays(look, onDragTrip);
+  const own = stripOf(everyone[0]!);
   const openDay = (day?: Day): void =>
-    onDay?.(day ?? (covers(daysInView(), today) ? today : daysInView().startDate));
-  const backdrop = <Backdrop {...{ scale, drawn, today, tint }} />;
-  const { rulerHeight, rowHeight } = scale;
+    onDay(day ?? (covers(daysInView(), today) ? today : daysInView().startDate));
+  const scene: Scene = {
+    ...look,
+    height,
+    backdrop: (stretch) => backdropOf(look, stretch, tint),
+    ruler: rulerStrip(look, openDay),
+    own: { ...own, days: (stretch) => [...own.days(stretch), ...dragged] },
+    lanes,
+    stripOf,
+  };
 
   return (
     <>
-      <Scroller
-        ref={scroller}
-        {...{ scale, height, backdrop, lanes, renderLane, onSideways }}
-        head={
-          <>
-            <View aria-hidden style={[styles.behindOwnRow, { top: rulerHeight - 4 }]}>
-              {backdrop}
-            </View>
-            <Ruler {...{ scale, drawn, today }} onDay={openDay} />
-            {own && (
-              <OwnLane
-                lane={own}
-                {...{ scale, drawn, today, selectedPlanId, pendingIds, onChoose, onDragTrip }}
-              />
-            )}
-          </>
-        }
-      />
-      {lanes.length === 0 && !!empty && (
-        <View style={[styles.empty, { top: rulerHeight + rowHeight + 1 }]}>{empty}</View>
-      )}
+      <Scroller ref={scroller} {...{ scene, near, drag, onSideways }} />
+      {lanes.length === 0 && <View style={[styles.empty, { top: headHeight(scale) }]}>{empty}</View>}
     </>
   );
 }
 
 const useLook = themed((colours) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colours.card },
-  behindOwnRow: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    zIndex: Platform.OS === 'web' ? -1 : 0,
-    flexDirection: 'row',
-  },
   empty: { position: 'absolute', inset: 0, backgroundColor: colours.page },
 }));

@@ -7,9 +7,9 @@ import type { ScrollerHandle } from './scroller-props';
 
 /** A day brought into view sits this far across, so that the days after it get most of the room. */
 const LEAD_IN = 0.08;
-/** In screenfuls: how much is mounted to each side, and how far the view moves before that is worked out again. */
+/** In screenfuls: how far to each side counts as near, and how far the view moves before that is worked out again. */
 const MARGIN = 1;
-const REDRAW_AFTER = 0.5;
+const MOVE_AFTER = 0.5;
 const FARTHEST_GLIDE = 2;
 
 /** A moment, in days, and how far across the view it lies. */
@@ -31,8 +31,8 @@ function anchorAt(scale: Scale, offset: number, today: Day): Anchor {
 }
 
 interface Sideways {
-  /** The stretch to mount. It changes twice in a screenful of scrolling, and nothing else does. */
-  drawn: Stretch;
+  /** The stretch to load, and on phones to mount. It changes twice in a screenful of scrolling, and nothing else does. */
+  near: Stretch;
   onSideways: (offset: number) => void;
   daysInView: () => Span;
   goTo: (day: Day) => void;
@@ -42,39 +42,33 @@ interface Sideways {
 }
 
 /** Where the grid is in time. It keeps that date in view through a zoom or a resize. */
-export function useSideways(
-  scroller: RefObject<ScrollerHandle | null>,
-  scale: Scale,
-  today: Day,
-  opensOn: Day,
-): Sideways {
-  const [drawnAround, setDrawnAround] = useState<Anchor>({ day: dayNumber(opensOn), across: LEAD_IN });
-  const place = useRef({ anchor: drawnAround, offset: offsetOf(scale, drawnAround) });
+export function useSideways(scroller: RefObject<ScrollerHandle | null>, scale: Scale, today: Day): Sideways {
+  const [around, setAround] = useState<Anchor>({ day: dayNumber(today), across: LEAD_IN });
+  const place = useRef({ anchor: around, offset: offsetOf(scale, around) });
 
   useLayoutEffect(() => {
     const { anchor } = place.current;
     place.current = { anchor, offset: offsetOf(scale, anchor) };
     scroller.current?.scrollSideways(place.current.offset, false);
-    setDrawnAround(anchor);
+    setAround(anchor);
   }, [scroller, scale]);
 
-  const drawnOffset = offsetOf(scale, drawnAround);
+  const aroundOffset = offsetOf(scale, around);
   const onSideways = useCallback(
     (offset: number): void => {
       // Our own jump comes back as a scroll. Keeping its anchor lets a zoom out and in end where it began.
       if (Math.abs(offset - place.current.offset) >= 1)
         place.current = { anchor: anchorAt(scale, offset, today), offset };
-      if (Math.abs(offset - drawnOffset) > scale.viewWidth * REDRAW_AFTER)
-        setDrawnAround(place.current.anchor);
+      if (Math.abs(offset - aroundOffset) > scale.viewWidth * MOVE_AFTER) setAround(place.current.anchor);
     },
-    [scale, today, drawnOffset],
+    [scale, today, aroundOffset],
   );
-  const drawn = useMemo(
+  const near = useMemo(
     () => ({
-      left: scale.nameWidth + drawnOffset - scale.viewWidth * MARGIN,
+      left: scale.nameWidth + aroundOffset - scale.viewWidth * MARGIN,
       width: scale.viewWidth * (1 + 2 * MARGIN),
     }),
-    [scale, drawnOffset],
+    [scale, aroundOffset],
   );
 
   const moveTo = (anchor: Anchor): void => {
@@ -84,7 +78,7 @@ export function useSideways(
       Math.abs(offset - place.current.offset) <= scale.viewWidth * FARTHEST_GLIDE;
     if (!glides) {
       place.current = { anchor, offset };
-      setDrawnAround(anchor);
+      setAround(anchor);
     }
     scroller.current?.scrollSideways(offset, glides);
   };
@@ -93,7 +87,7 @@ export function useSideways(
   const goTo = (day: Day): void => moveTo({ day: dayNumber(day), across: LEAD_IN });
 
   return {
-    drawn,
+    near,
     onSideways,
     daysInView,
     goTo,

@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { type DragProps, HOLD_MS } from './drag-props';
+import { type Drag, HOLD_MS } from '../use-dragged-days';
 
-export function DragArea({ onDrag, onDrop, onCancel, children }: DragProps): ReactElement {
+export function DragArea({
+  onDrag,
+  onDrop,
+  onCancel,
+  children,
+}: Drag & { children: ReactNode }): ReactElement {
   const from = useSharedValue(0);
   const drag = Gesture.Pan()
     .withTestId('drag-trip')

@@ -1,13 +1,16 @@
-import { type PointerEvent, type ReactElement, useEffect, useRef } from 'react';
-import { type DragProps, HOLD_MS } from './drag-props';
+import { type PointerEvent, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type Drag, HOLD_MS } from '../use-dragged-days';
 
 const SLOP = 6;
 
-const xOf = ({ clientX, currentTarget }: PointerEvent): number =>
-  clientX - currentTarget.getBoundingClientRect().left;
+interface Props extends Drag {
+  /** Where a pointer is, as the grid's x. */
+  xOf: (event: PointerEvent) => number;
+  children: ReactNode;
+}
 
 /** A mouse drags at once; a finger holds first. */
-export function DragArea({ onDrag, onDrop, onCancel, children }: DragProps): ReactElement {
+export function DragArea({ onDrag, onDrop, onCancel, xOf, children }: Props): ReactElement {
   const area = useRef<HTMLDivElement>(null);
   const press = useRef<{
     from: number;
@@ -31,7 +34,7 @@ export function DragArea({ onDrag, onDrop, onCancel, children }: DragProps): Rea
   };
 
   const begin = (event: PointerEvent): void => {
-    if (event.button !== 0 || (event.target as HTMLElement).closest('[role="button"]')) return;
+    if (event.button !== 0 || (event.target as HTMLElement).closest('button')) return;
     const from = xOf(event);
     const held = (): void => {
       press.current = { from, ready: true, dragging: false };

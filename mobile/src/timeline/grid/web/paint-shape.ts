@@ -1,0 +1,114 @@
+import { colourPair } from '@timeline/core/people/colour-pairs';
+import { photoSource } from '@/api/photo-source';
+import { initialOf, initialSize } from '@/components/avatar';
+import type { Scheme } from '@/theme/tokens';
+import { type Box, type Caption, DASH, type Emblem, type Portrait, RING_WIDTH, type Shape } from '../shapes';
+import { lineOf } from './lettering';
+
+export interface Easel {
+  pen: CanvasRenderingContext2D;
+  scheme: Scheme;
+  /** Rounds to the screen's own pixels, which keeps text sharp. */
+  snap: (points: number) => number;
+  /** The photo at this address, once it has loaded. */
+  photo: (uri: string) => HTMLImageElement | undefined;
+}
+
+function paintBox({ pen }: Easel, box: Box, x: number, y: number): void {
+  const { width, height, radius = 0, ring, dashes } = box;
+  const outline = (grown: number): void => {
+    pen.beginPath();
+    pen.roundRect(x - grown, y - grown, width + 2 * grown, height + 2 * grown, Math.max(radius + grown, 0));
+  };
+  const fill = (colour: string, grown = 0): void => {
+    outline(grown);
+    pen.fillStyle = colour;
+    pen.fill();
+  };
+  pen.globalAlpha = box.opacity ?? 1;
+  if (ring) {
+    fill(ring[1], 2 * RING_WIDTH);
+    fill(ring[0], RING_WIDTH);
+  }
+  fill(box.colour);
+  if (dashes) {
+    outline(-DASH.width / 2);
+    Object.assign(pen, { strokeStyle: dashes, lineWidth: DASH.width, lineCap: 'butt' });
+    pen.setLineDash([DASH.length, DASH.gap]);
+    pen.stroke();
+    pen.setLineDash([]);
+  }
+  pen.globalAlpha = 1;
+}
+
+function paintCaption({ pen, snap }: Easel, caption: Caption, x: number, y: number, slid = 0): void {
+  const { font, text, width, baseline } = lineOf(pen, caption);
+  const spare = caption.width - width;
+  pen.font = font;
+  pen.fillStyle = caption.colour;
+  // The hold was worked out from an estimate of the width, and here the true one is known.
+  pen.fillText(
+    text,
+    snap(x + (caption.centred ? spare / 2 : Math.min(slid, Math.max(spare, 0)))),
+    snap(y + baseline),
+  );
+}
+
+const outlines = new Map<string, Path2D>();
+
+function paintEmblem(easel: Easel, { paths, caption }: Emblem, x: number, y: number): void {
+  const { pen } = easel;
+  pen.save();
+  pen.translate(x, y);
+  pen.lineCap = pen.lineJoin = 'round';
+  for (const { d, fill, stroke, strokeWidth } of paths) {
+    if (!outlines.has(d)) outlines.set(d, new Path2D(d));
+    if (fill) {
+      pen.fillStyle = fill;
+      pen.fill(outlines.get(d)!);
+    }
+    pen.strokeStyle = stroke;
+    pen.lineWidth = strokeWidth;
+    pen.stroke(outlines.get(d)!);
+  }
+  pen.restore();
+  if (caption) paintCaption(easel, caption, x + caption.left, y + caption.top);
+}
+
+const initials = new WeakMap<Portrait, Caption>();
+
+function paintPortrait(easel: Easel, portrait: Portrait, x: number, y: number): void {
+  const { pen, scheme } = easel;
+  const { person, width: size } = portrait;
+  const photo = person.photoUrl && easel.photo(photoSource(person.photoUrl, size).uri!);
+  pen.beginPath();
+  pen.arc(x + size / 2, y + size / 2, size / 2, 0, 2 * Math.PI);
+  if (photo) {
+    const { naturalWidth: wide, naturalHeight: high } = photo;
+    const side = Math.min(wide, high);
+    pen.save();
+    pen.clip();
+    pen.imageSmoothingQuality = 'medium';
+    pen.drawImage(photo, (wide - side) / 2, (high - side) / 2, side, side, x, y, size, size);
+    return pen.restore();
+  }
+  const { solid, solidLabel: colour } = colourPair(person.colourPairId)[scheme];
+  pen.fillStyle = solid;
+  pen.fill();
+  if (!initials.has(portrait)) {
+    const letter = { text: initialOf(person), size: initialSize(size), colour };
+    initials.set(portrait, { ...portrait, ...letter, kind: 'caption', weight: 'strong', centred: true });
+  }
+  paintCaption(easel, initials.get(portrait)!, x, y);
+}
+
+/** Paints a shape of the row that begins at `rowTop`, with the days scrolled by `offset`. */
+export function paintShape(easel: Easel, shape: Shape, offset: number, rowTop: number): void {
+  const { hold } = shape;
+  const slid = hold ? Math.min(Math.max(offset - hold.offset, hold.least), hold.most) : 0;
+  const [x, y] = [shape.left - offset, rowTop + shape.top];
+  if (shape.kind === 'box') paintBox(easel, shape, x, y);
+  else if (shape.kind === 'caption') paintCaption(easel, shape, x, y, slid);
+  else if (shape.kind === 'emblem') paintEmblem(easel, shape, x + slid, y);
+  else paintPortrait(easel, shape, x, y);
+}
