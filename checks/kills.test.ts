@@ -4,16 +4,17 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { crossings, plans } from '../server/src/db/schema';
+import { dice } from '../server/src/testing/dice';
 import { freePort } from '../server/src/testing/free-port';
 import { befriend, createPerson, savePlan } from '../server/src/testing/remote-people';
 import { temporaryFolder } from '../server/src/testing/temporary-folder';
 import { expectCrossingsOfFullRecompute } from './recompute';
-import { command, openForTest, rounds, seededRandom, tripAhead } from './support';
+import { command, openForTest, rounds, tripAhead } from './support';
 
 const KILLS = rounds(5, 50);
 
 test(`${KILLS} SIGKILLs during writes lose no acknowledged plan, crossing or alert`, async () => {
-  const random = seededRandom(7);
+  const { below } = dice(7);
   const env = { DATA_DIR: temporaryFolder(), PORT: String(await freePort()) };
   let server = await command(env).ready();
   const host = await createPerson(server, { home: 'Lisbon' });
@@ -25,7 +26,7 @@ test(`${KILLS} SIGKILLs during writes lose no acknowledged plan, crossing or ale
   const acknowledged = [];
   let nextDay = 0;
   for (let kill = 0; kill < KILLS; kill++) {
-    const enough = acknowledged.length + 1 + random() * 60;
+    const enough = acknowledged.length + 1 + below(60);
     let killed;
     await Promise.all(
       visitors.map(async (visitor) => {
@@ -34,8 +35,7 @@ test(`${KILLS} SIGKILLs during writes lose no acknowledged plan, crossing or ale
             const id = randomUUID();
             await savePlan(visitor, { id, ...tripAhead('Lisbon', nextDay++) });
             acknowledged.push(id);
-            if (acknowledged.length >= enough)
-              killed ??= sleep(random() * 20).then(() => server.stop('SIGKILL'));
+            if (acknowledged.length >= enough) killed ??= sleep(below(20)).then(() => server.stop('SIGKILL'));
           }
         } catch (error) {
           // Only the loss of the connection may end a writer, never a refusal.

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { clientOf, createPerson, madeUpAddress, placeIdOf } from '../server/src/testing/remote-people';
+import { clientOf, madeUpAddress } from '../server/src/testing/client';
+import { createPerson, placeIdOf } from '../server/src/testing/remote-people';
 import { command, emptyPostgresDatabase, openForTest, tripAhead } from './support';
 
 test('logs name what failed, and hold no token, address, search text or plan', async () => {
@@ -29,9 +30,9 @@ test('logs name what failed, and hold no token, address, search text or plan', a
   const email = 'newcomer@example.com';
   await clientOf(server).post('/auth/code', { email });
   const answers = [
-    await ana.send('PUT', `/plans/${planId}`, plan),
-    await clientOf(server).send('POST', '/auth/verify', { email, code: await server.codeFor(email) }),
-    await ana.send('PUT', `/plans/${planId}`, { ...plan, kind: 'Surprise' }),
+    await ana.call('PUT', `/plans/${planId}`, plan),
+    await clientOf(server).call('POST', '/auth/verify', { email, code: await server.codeFor(email) }),
+    await ana.call('PUT', `/plans/${planId}`, { ...plan, kind: 'Surprise' }),
   ];
   await db.execute(sql`alter table sessions rename to lost`);
   answers.push(

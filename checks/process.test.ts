@@ -3,7 +3,8 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, test, vi } from 'vitest';
 import { users } from '../server/src/db/schema';
-import { clientOf, createPerson } from '../server/src/testing/remote-people';
+import { clientOf } from '../server/src/testing/client';
+import { createPerson } from '../server/src/testing/remote-people';
 import { temporaryFolder } from '../server/src/testing/temporary-folder';
 import { command, openForTest, runToEnd } from './support';
 

@@ -32,11 +32,6 @@ export async function emptyPostgresDatabase() {
   return url;
 }
 
-/** The same numbers, from 0 up to 1, on every run. */
-export function seededRandom(seed: number) {
-  return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
-
 export async function openForTest(location: StoreLocation) {
   const store = await openStore(location);
   onTestFinished(() => store.close());

@@ -17,7 +17,7 @@ test('acceptance check 10: the fourth ping in 24 hours is refused with a message
     await preset.click();
     await expect.poll(pings).toHaveLength(sent);
   }
-  const refusal = await ana.send('POST', '/pings', { toId: ben.id, presetId: 'meet' });
+  const refusal = await ana.call('POST', '/pings', { toId: ben.id, presetId: 'meet' });
   expect(refusal.status).toBe(429);
   await expect(page.getByText(refusal.body.message.split('.')[0])).toBeVisible();
 });
@@ -61,5 +61,5 @@ test('Settings exports the user’s data, then deletes the account and signs out
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page).toHaveURL(/sign-in/);
-  expect((await ana.send('GET', '/me')).status).toBe(401);
+  expect((await ana.call('GET', '/me')).status).toBe(401);
 });

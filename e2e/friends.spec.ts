@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { clientOf, signIn } from '../server/src/testing/remote-people';
+import { signIn } from '../server/src/testing/remote-people';
 import { befriend, expect, expectAccessible, placeIdOf, savePlan, test } from './support/fixtures';
 
 test('friends are listed by name and filtered, and a profile shows plans and tips', async ({
@@ -38,8 +38,8 @@ test('friends are listed by name and filtered, and a profile shows plans and tip
 
 test('a photo chosen at onboarding opens at full size for a friend', async ({ person, visit, server }) => {
   const handle = `n${randomUUID().slice(0, 8)}`;
-  const token = await signIn(server, `${handle}@example.com`);
-  const own = await visit({ token });
+  const newcomer = await signIn(server, `${handle}@example.com`);
+  const own = await visit(newcomer);
   const buffer = await sharp({ create: { width: 2560, height: 1920, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
@@ -56,7 +56,7 @@ test('a photo chosen at onboarding opens at full size for a friend', async ({ pe
   await expect(own.getByTestId('own-row')).toBeVisible();
 
   const ana = await person();
-  await clientOf(server, token).post('/friends/requests', { handle: ana.handle });
+  await newcomer.post('/friends/requests', { handle: ana.handle });
   const page = await visit(ana, '/friends');
   await page.getByRole('button', { name: 'Accept Ben' }).click();
   await expect(page.getByText('1 friend', { exact: true })).toBeVisible();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { clientOf } from '../server/src/testing/remote-people';
+import { clientOf } from '../server/src/testing/client';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { expectIn } from './support/grid';
 
@@ -53,7 +53,7 @@ test('a session that the server has ended signs out', async ({ person, visit }) 
 
 test('a stranger’s wrong guesses do not lock the owner out', async ({ person, visit, server }) => {
   const { email } = await person();
-  const guess = () => clientOf(server).send('POST', '/auth/verify', { email, code: '000000' });
+  const guess = () => clientOf(server).call('POST', '/auth/verify', { email, code: '000000' });
   while ((await guess()).status !== 429);
 
   const page = await visit(null);

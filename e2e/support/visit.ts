@@ -1,5 +1,5 @@
 import type { BrowserContext } from '@playwright/test';
-import { madeUpAddress } from '../../server/src/testing/remote-people';
+import { madeUpAddress } from '../../server/src/testing/client';
 
 export interface VisitOptions {
   /** The browser's date. Its clock runs on from noon UTC that day, and the server's is not changed. */

@@ -59,7 +59,7 @@ test('a refused code shows inline, and the right one still works', async () => {
 
 test('once a stranger has used up the e-mails of an address, its spare code signs in', async () => {
   const email = `${newHandle()}@example.com`;
-  while ((await clientOf(server).send('POST', '/auth/code', { email })).ok) await server.codeFor(email);
+  while ((await clientOf(server).call('POST', '/auth/code', { email })).ok) await server.codeFor(email);
   await openApp(null);
   await type('E-mail address', email);
   await press('Send code');

@@ -80,7 +80,7 @@ test('closing the editor leaves the question open, and the city can be chosen th
   const [trip] = await tripsOf(ana);
   expect(trip).toMatchObject({ placeId: OSLO, source: 'calendar' });
 
-  await ana.send('DELETE', `/plans/${trip.id}`);
+  await ana.call('DELETE', `/plans/${trip.id}`);
   await reopenAs(ana);
   expect(await screen.findByText('No trips to suggest')).toBeOnTheScreen();
 });

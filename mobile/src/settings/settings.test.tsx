@@ -65,11 +65,11 @@ test('help opens our own page, the export is shared as a file, and deleting leav
 
   await press('Delete account');
   await answerConfirm('Cancel');
-  expect((await ana.send('GET', '/me')).status).toBe(200);
+  expect((await ana.call('GET', '/me')).status).toBe(200);
   await press('Delete account');
   await answerConfirm('Delete for good');
   await screen.findByLabelText('E-mail address');
-  expect([(await ana.send('GET', '/me')).status, await getItemAsync('session-token')]).toEqual([401, null]);
+  expect([(await ana.call('GET', '/me')).status, await getItemAsync('session-token')]).toEqual([401, null]);
   await waitFor(() => expect(new File(uri).exists).toBe(false));
   await waitFor(async () =>
     expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { setReachable } from '@/api/reachability';
-import { madeUpAddress } from '../../../server/src/testing/remote-people';
+import { madeUpAddress } from '../../../server/src/testing/client';
 
 const realFetch = globalThis.fetch;
 

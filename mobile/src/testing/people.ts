@@ -1,6 +1,7 @@
 import { createPerson } from '../../../server/src/testing/remote-people';
 
-export { befriend, clientOf, placeIdOf, savePlan } from '../../../server/src/testing/remote-people';
+export { clientOf } from '../../../server/src/testing/client';
+export { befriend, placeIdOf, savePlan } from '../../../server/src/testing/remote-people';
 
 export const server = {
   url: process.env.EXPO_PUBLIC_API_URL!,

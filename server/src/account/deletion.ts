@@ -8,8 +8,8 @@ import { leaveAllGroups } from '../groups/membership';
 import type { Services } from '../services';
 
 /** Removes an account at once and whole. Whatever has a foreign key to the user goes with that row; the rest is here. */
-export function deleteAccount({ db, keyedHash }: Services, userId: string): Promise<void> {
-  return inTransaction(db, async (tx) => {
+export async function deleteAccount({ db, keyedHash }: Services, userId: string): Promise<void> {
+  await inTransaction(db, async (tx) => {
     const namesThem = sql`selected_ids || hidden_from || shown_to <> '{}'
       and selected_ids || hidden_from || shown_to @> array[${userId}::uuid]`;
     const owners = await tx.selectDistinct({ id: plans.ownerId }).from(plans).where(namesThem);
@@ -31,7 +31,7 @@ export function deleteAccount({ db, keyedHash }: Services, userId: string): Prom
     await tx
       .delete(rateCounts)
       .where(sql`split_part(${rateCounts.key}, ':', 2) in (${userId}, ${emailHash ?? userId})`);
-    // Their other devices learn at once that they are signed out.
-    await wakeApps(tx, [userId]);
   });
+  // Their other devices learn at once that they are signed out.
+  await wakeApps(db, [userId]);
 }

@@ -120,13 +120,13 @@ export function alertRoutes(api: Api, services: Services): void {
     },
     async ({ userId, body: { ids, upTo } }) => {
       const older = upTo ? lt(alerts.createdAt, new Date(Date.parse(upTo) + 1)) : undefined;
-      await inTransaction(db, async (tx) => {
-        await tx
+      await inTransaction(db, (tx) =>
+        tx
           .update(alerts)
           .set({ read: true })
-          .where(and(eq(alerts.userId, userId), not(alerts.read), or(isAmong(ids ?? []), older)));
-        await wakeApps(tx, [userId]);
-      });
+          .where(and(eq(alerts.userId, userId), not(alerts.read), or(isAmong(ids ?? []), older))),
+      );
+      await wakeApps(db, [userId]);
       return DONE;
     },
   );

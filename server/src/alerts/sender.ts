@@ -8,9 +8,9 @@ import { logFailure } from '../log';
 import type { Services } from '../services';
 import { LEASE_SECONDS, leaseDueAlerts, settleAlerts } from './outbox';
 import { isAmong, readAlerts, stillWanted } from './read';
-import { ALERTS_STORED_CHANNEL } from './store';
+import { outboxBell } from './store';
 
-/** Finds retries, and alerts stored while the listening connection was down. */
+/** Finds retries, and alerts left behind by a process that has stopped. */
 const LOOK_EVERY_MS = 2_000;
 /** Lets a burst of writes share a round. */
 const REST_MS = 100;
@@ -77,13 +77,14 @@ export function sendAlerts(app: FastifyInstance, services: Services): void {
 
   app.addHook('onReady', async () => {
     await services.notifier.register();
-    await services.store.listen(ALERTS_STORED_CHANNEL, wake);
+    outboxBell.on('ring', wake);
     timer = setInterval(wake, LOOK_EVERY_MS).unref();
     wake();
   });
 
   app.addHook('onClose', async () => {
     closing = true;
+    outboxBell.off('ring', wake);
     clearInterval(timer);
     const grace = setTimeout(() => giveUp.abort(), GRACE_MS);
     await running;

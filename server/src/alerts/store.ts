@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import type { AlertType } from '@timeline/core/alerts/schemas';
 import type { AlertSwitches } from '@timeline/core/people/schemas';
 import { type SQL, sql } from 'drizzle-orm';
 import { statement, type Value } from '../db/statement';
 import type { Database } from '../db/store';
+import { afterCommit } from '../db/transaction';
 
-/** Hears that alerts are waiting, once their transaction has committed. */
-export const ALERTS_STORED_CHANNEL = 'alerts_stored';
+/**
+ * Tells this process's sender that alerts are waiting. Not `pg_notify`: a transaction that calls it
+ * holds one lock of the whole database server until its commit is on the disk.
+ */
+export const outboxBell = new EventEmitter<{ ring: [] }>().setMaxListeners(0);
+const ring = (): void => void outboxBell.emit('ring');
 
 export interface NewAlert {
   userId: string;
@@ -40,11 +46,16 @@ export const storingAlerts = (value: Value<AlertValues>): SQL => sql`
       lateral (select coalesce((select (alert_switches -> "alertSwitch")::boolean from users where id = "userId"), false) as wanted offset 0) choice
       on conflict do nothing
       returning silent)
-    select pg_notify(${sql.raw(`'${ALERTS_STORED_CHANNEL}'`)}, '') where exists (select from stored where not silent)`;
+    select from stored where not silent limit 1`;
+
+/** Give it the rows of a statement that ends in `storingAlerts`. */
+export function sendOnCommit(tx: Database, rows: unknown[]): void {
+  if (rows.length > 0) afterCommit(tx, ring);
+}
 
 const insert = statement<AlertValues>('store_alerts', (value) => sql`with ${storingAlerts(value)}`);
 
 /** Stores the alerts of one write in its transaction. */
 export async function storeAlerts(tx: Database, alerts: NewAlert[]): Promise<void> {
-  if (alerts.length > 0) await insert(tx, alertValues(alerts));
+  if (alerts.length > 0) sendOnCommit(tx, await insert(tx, alertValues(alerts)));
 }

@@ -8,7 +8,7 @@ import type { Database, Store } from '../db/store';
 const WAKE_CHANNEL = 'wake_apps';
 
 /** Below the idle time-out of common proxies. It is also the longest that a missed wake-up can delay an alert. */
-const WAIT_MS = 25_000;
+export const WAIT_MS = 25_000;
 
 const notify = statement<{ channel: string; userIds: string[] }>(
   'wake_apps',
@@ -16,7 +16,7 @@ const notify = statement<{ channel: string; userIds: string[] }>(
     sql`select count(pg_notify(${value('channel')}, id)) from unnest(${value('userIds')}::text[]) id`,
 );
 
-/** Answers these people's waiting polls, in every process. Inside a transaction it takes effect on commit. */
+/** Answers these people's waiting polls, in every process. Never call it inside a write: see `outboxBell`. */
 export async function wakeApps(db: Database, userIds: string[]): Promise<void> {
   await notify(db, { channel: WAKE_CHANNEL, userIds });
 }

@@ -29,7 +29,7 @@ test.each([11, 12])('stored crossings equal a full recompute after every write (
     expect(stored).toEqual(recomputed);
     most = Math.max(most, Object.keys(stored).length);
   }
-  expect(most).toBeGreaterThan(5);
+  expect(most).toBeGreaterThan(10);
 });
 
 test('two friends who save at the same instant get their crossing', async () => {

@@ -1,6 +1,6 @@
 import type { Span } from '@timeline/core/spans';
 import { type SQL, sql } from 'drizzle-orm';
-import { type AlertValues, alertValues, type NewAlert, storingAlerts } from '../alerts/store';
+import { type AlertValues, alertValues, type NewAlert, sendOnCommit, storingAlerts } from '../alerts/store';
 import type { crossings } from '../db/schema';
 import { statement } from '../db/statement';
 import type { Database } from '../db/store';
@@ -81,11 +81,12 @@ export async function writeChanges(
   tx: Database,
   { found, shortened, goneIds, shown, alerts }: Changes,
 ): Promise<void> {
-  await write(tx, {
+  const toSend = await write(tx, {
     found: JSON.stringify(found),
     shortened: JSON.stringify(shortened),
     goneIds,
     shown: JSON.stringify(shown),
     ...alertValues(alerts),
   });
+  sendOnCommit(tx, toSend);
 }

@@ -4,13 +4,15 @@ import { crossings } from '../db/schema';
 import type { Database } from '../db/store';
 import { loadCircle } from '../timeline/circle';
 
-/** These people's stored crossings, and what a recompute from nothing gives. Each maps a crossing's id to its spans. */
+/** These people's stored crossings, and what a recompute from nothing gives. Each maps `<person> <crossing>` to its spans. */
 export async function storedAndRecomputed(db: Database, userIds: string[]) {
-  const rows = (await db.select().from(crossings)).filter(({ userA }) => userIds.includes(userA));
-  const recomputed = {};
-  for (const id of userIds) {
-    for (const crossing of circleAsSeen(await loadCircle(db, id, ALL_TIME)).crossings)
-      recomputed[crossing.id] = crossing.spans;
+  const [stored, recomputed] = [{}, {}];
+  const rows = await db.select().from(crossings);
+  for (const userId of userIds) {
+    for (const { id, spans, userA, userB } of rows)
+      if (userId === userA || userId === userB) stored[`${userId} ${id}`] = spans;
+    for (const { id, spans } of circleAsSeen(await loadCircle(db, userId, ALL_TIME)).crossings)
+      recomputed[`${userId} ${id}`] = spans;
   }
-  return { stored: Object.fromEntries(rows.map(({ id, spans }) => [id, spans])), recomputed };
+  return { stored, recomputed };
 }

@@ -26,8 +26,8 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A PostgreSQL server of its own, on loopback, in a temporary folder. */
-export async function startPostgres() {
+/** A PostgreSQL server of its own, on loopback, in a temporary folder. `settings` are lines of its configuration. */
+export async function startPostgres(settings = '') {
   const programs = findPrograms();
   const user = unprivilegedUser();
   // Root's own TMPDIR may be closed to other users.
@@ -53,7 +53,7 @@ export async function startPostgres() {
   );
   fs.appendFileSync(
     join(folder, 'data/postgresql.conf'),
-    `port = ${port}\nlisten_addresses = '127.0.0.1'\nunix_socket_directories = ''\nmax_connections = 300\n`,
+    `port = ${port}\nlisten_addresses = '127.0.0.1'\nunix_socket_directories = ''\nmax_connections = 300\n${settings}\n`,
   );
 
   const start = () => run('pg_ctl', 'start', '-w', '-l', 'log');

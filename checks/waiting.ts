@@ -1,0 +1,39 @@
+import { LIMITS } from '@timeline/core/limits';
+import { isNotNull } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { LEASE_SECONDS } from '../server/src/alerts/outbox';
+import { WAIT_MS } from '../server/src/alerts/waiting-apps';
+import { alerts } from '../server/src/db/schema';
+import type { Database } from '../server/src/db/store';
+import { bearer, clientOf } from '../server/src/testing/client';
+
+/** Has a person's apps wait on each of these servers, and expects `cause` to wake them all with one more alert. */
+export async function expectWoken(
+  servers: { url: string }[],
+  { token }: { token: string },
+  cause: () => Promise<unknown>,
+) {
+  const apps = servers.map((server) => clientOf(server, bearer(token)));
+  const before = await apps[0].get('/notifications/unread');
+  const runsOutAt = performance.now() + WAIT_MS;
+  const polls = apps.map((app) =>
+    Array.from({ length: LIMITS.openApps + 1 }, () =>
+      app.call('GET', `/notifications/unread?after=${before.version}`),
+    ),
+  );
+  // The one too many is refused, which shows that the others are waiting.
+  for (const onOneServer of polls) expect((await Promise.race(onOneServer)).status).toBe(429);
+
+  await cause();
+  const woken = (await Promise.all(polls.flat())).filter(({ ok }) => ok);
+  expect(woken.map(({ body }) => body.count)).toEqual(
+    Array(LIMITS.openApps * servers.length).fill(before.count + 1),
+  );
+  expect(performance.now(), 'they were woken, and did not just run out').toBeLessThan(runsOutAt);
+}
+
+/** An alert is sent some time after it is stored, and sending wakes that person's apps. */
+export const outboxEmpties = (db: Database) =>
+  expect
+    .poll(() => db.$count(alerts, isNotNull(alerts.sendAfter)), { timeout: 3 * LEASE_SECONDS * 1000 })
+    .toBe(0);
