@@ -128,7 +128,7 @@ test('a trip created and then hidden offline never reaches that friend', async (
   await addTrip(page, 'Köln', days(6, 7));
   await editFirstTrip(page);
   await hideFrom(page, 'Ben');
-  await expect(page.getByText('Hiding takes effect once this is synced.')).toBeVisible();
+  await expect(page.getByText('Hiding takes effect once synced.')).toBeVisible();
   await closeAudience(page);
   await saveAndLeave(page);
 
@@ -215,4 +215,24 @@ test('shortening Lisbon and then adding Porto offline both land', async ({ circl
   await saveAndLeave(page);
   await page.context().setOffline(false);
   await expect.poll(() => plansOf(ana)).toMatchObject([days(0, 3), days(4, 7)]);
+});
+
+test('a plan can be made when the connection goes before the other screens have downloaded', async ({
+  person,
+  visit,
+}) => {
+  const ana = await person();
+  const page = await visit(ana);
+  await page.route(/\/(new|edit|alerts|bottom-panel)-\w+\.js$/, (route) => route.abort());
+  await page.reload();
+  await expect(ownRow(page)).toBeVisible();
+  await expect.poll(() => stored(page, `cache:${ana.id}:["plans"`)).not.toHaveLength(0);
+  await page.context().setOffline(true);
+
+  await button(page, /^Alerts/).click();
+  await expect(page.getByText('This screen needs a connection')).toBeVisible();
+  await button(page, 'Back').click();
+  await addTrip(page, 'Köln', days(0, 2));
+  await page.context().setOffline(false);
+  await expect.poll(() => plansOf(ana)).toMatchObject([days(0, 2)]);
 });

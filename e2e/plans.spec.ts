@@ -41,10 +41,11 @@ test('the editor says who will be there, and one tap turns a near miss into a cr
   for (const line of ['Ben visiting', 'Noor visiting', 'Sam visiting', 'Tomás in Porto'])
     await expect(detail.getByText(line)).toBeVisible();
   await expect(button(page, 'Ping Noor')).toBeVisible();
+  await expect(detail.locator('button:focus')).toHaveCount(0);
   await expectAccessible(page);
 });
 
-test('one tap ends Lisbon the day before Porto', async ({ person, visit }) => {
+test('one tap ends Lisbon the day before Porto, once Porto is saved', async ({ person, visit }) => {
   const ana = await person();
   await savePlan(ana, { city: 'Lisbon', ...days(0, 4), note: 'Kept' });
   const page = await visit(ana, '/plans/new');
@@ -53,6 +54,16 @@ test('one tap ends Lisbon the day before Porto', async ({ person, visit }) => {
   await expectAccessible(page);
   await button(page, `End Lisbon on ${inWords(3)}`).click();
   await expect(page.getByText(/This shares a day/)).toBeHidden();
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'New plan' })).toBeHidden();
+  expect(await plansOf(ana)).toMatchObject([{ ...days(0, 4), version: 1 }]);
+
+  await button(page, 'Add a plan').click();
+  await fillPlan(page, 'Porto', day(3), day(7));
+  await button(page, `End Lisbon on ${inWords(2)}`).click();
+  await page.getByLabel('First day', { exact: true }).fill(day(4));
+  await expect(page.getByText(`Saving also ends Lisbon on ${inWords(3)}`)).toBeVisible();
   await saveAndLeave(page);
   expect(await plansOf(ana)).toMatchObject([{ ...days(0, 3), note: 'Kept' }, days(4, 7)]);
 });

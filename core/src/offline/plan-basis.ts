@@ -1,4 +1,5 @@
 import { draftOfPlan, type FinishedDraft, inputOfDraft } from '../plans/draft';
+import type { Shortening } from '../plans/making-room';
 import type { OwnPlanList, PlanInput } from '../plans/schemas';
 import { FOR_ALL_FRIENDS, newExclusions } from '../plans/sharing';
 import type { SavePlan } from './changes';
@@ -53,3 +54,16 @@ export function changeOf(basis: Basis, draft: FinishedDraft): SavePlan {
     synced,
   };
 }
+
+/** The saves that shorten trips. A form gives the same `chain` at each attempt, so a lost answer does not make them stale. */
+export const changesOfShortenings = (
+  own: OwnPlanList,
+  queue: Queue,
+  shortenings: readonly Shortening[],
+  chain: string,
+  attempt = 0,
+): SavePlan[] =>
+  shortenings.map(({ plan, field, day }) => {
+    const basis = basisOf(own, queue, plan.id, () => chain);
+    return changeOf({ ...basis, step: basis.step + attempt }, { ...basis.seen!, [field]: day });
+  });

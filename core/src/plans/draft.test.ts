@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { overlaps } from '../spans';
 import { DAYS, SEEDED } from '../testing/worlds';
 import { draftOfInput, draftSchema, inputOfDraft, rebased } from './draft';
-import { overlapFix } from './outlook';
+import { overlapFix } from './making-room';
 import { hiddenPeople, newExclusions, withHiddenPeople, without } from './sharing';
 
 const people = fc.subarray(['a', 'b', 'c', 'd']);

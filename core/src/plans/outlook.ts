@@ -1,7 +1,5 @@
-import { addDays } from '../days';
 import type { Place } from '../places/schemas';
 import { Refusal, type RefusalBody } from '../refusal';
-import type { Span } from '../spans';
 import { withPlanSaved } from './save';
 import type { OwnPlanList, PlanInput } from './schemas';
 
@@ -38,22 +36,4 @@ export function outlookOf(...args: Parameters<typeof withOwnPlanSaved>): Outlook
     if (error instanceof Refusal) return { refusal: error.body };
     throw error;
   }
-}
-
-export interface OverlapFix {
-  /** The trip that gives way. */
-  trip: 'this' | 'other';
-  field: keyof Span;
-  day: string;
-}
-
-/** The earlier trip ends the day before the later one. Failing that, the one that ends later starts later. */
-export function overlapFix(trip: Span, other: Span, tripIsFixed = false): OverlapFix | null {
-  const fixes: [boolean, OverlapFix][] = [
-    [other.startDate < trip.startDate, { trip: 'other', field: 'endDate', day: addDays(trip.startDate, -1) }],
-    [trip.startDate < other.startDate, { trip: 'this', field: 'endDate', day: addDays(other.startDate, -1) }],
-    [trip.endDate < other.endDate, { trip: 'other', field: 'startDate', day: addDays(trip.endDate, 1) }],
-    [other.endDate < trip.endDate, { trip: 'this', field: 'startDate', day: addDays(other.endDate, 1) }],
-  ];
-  return fixes.find(([possible, fix]) => possible && !(tripIsFixed && fix.trip === 'this'))?.[1] ?? null;
 }

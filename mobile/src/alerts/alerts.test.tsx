@@ -91,7 +91,7 @@ test('permission is asked once there is a friend, and after a refusal alerts sho
   await screen.findByText(/^Ana asked to be your friend/);
   await ben.post(`/friends/${ana.id}/accept`);
   await ping(ana, ben);
-  await screen.findByText("Ana · Let's meet");
+  await screen.findByText("Let's meet");
   await waitFor(() => expect(centre.timesAsked).toBe(1));
   app.unmount();
 

@@ -24,7 +24,11 @@ export const notifier: Notifier = {
     const allowed = (await readPermission()) === 'granted';
     if (!isSignedIn(userId)) return;
     if (allowed) await show({ userId, title, body, ...opens });
-    else toast.info(i18n.t('alerts.inApp', { title, body }), () => openAlert({ userId, ...opens }));
+    else
+      toast.info(title, {
+        detail: body,
+        action: { label: i18n.t('alerts.open'), onPress: () => openAlert({ userId, ...opens }) },
+      });
   },
 };
 

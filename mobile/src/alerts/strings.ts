@@ -9,7 +9,7 @@ export const alerts = {
   older: 'Show older alerts',
   choose: 'Choose your alerts',
   channel: 'Crossings, pings and requests',
-  inApp: '{{title}} · {{body}}',
+  open: 'Open',
   empty: {
     title: 'No alerts yet',
     message: 'You will hear here when your plans cross a friend’s, or when someone pings or invites you.',

@@ -26,6 +26,7 @@ function useIsCovered(): boolean {
 
 /** A layer above everything, which holds the keyboard's and screen reader's focus. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
+  const styles = useLook();
   const covered = useIsCovered();
   return (
     <Modal
@@ -37,7 +38,10 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
       aria-hidden={covered || undefined}
       onRequestClose={onClose}
     >
-      {children}
+      {/* A browser's focus starts here, not on the first button, which may be one that deletes. */}
+      <View {...(Platform.OS === 'web' && { tabIndex: -1 })} style={styles.layer}>
+        {children}
+      </View>
       {Platform.OS !== 'web' && <ToastHost />}
     </Modal>
   );
@@ -73,6 +77,7 @@ export function Dialog({
 }
 
 const useLook = themed((colours) => ({
+  layer: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   scrim: { flex: 1, backgroundColor: colours.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   panel: {

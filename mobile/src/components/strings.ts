@@ -1,5 +1,6 @@
 export const common = {
   back: 'Back',
+  undo: 'Undo',
   cancel: 'Cancel',
   clear: 'Clear {{label}}',
   close: 'Close',

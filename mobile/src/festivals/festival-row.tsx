@@ -33,7 +33,9 @@ export function FestivalRow({ festival }: { festival: Festival }): ReactElement 
 
   function hide(): void {
     setMark({ id, mark: 'hidden' });
-    toast.info(t('festivals.hidden', { name }), () => setMark({ id, mark }));
+    toast.info(t('festivals.hidden', { name }), {
+      action: { label: t('common.undo'), onPress: () => setMark({ id, mark }) },
+    });
   }
 
   return (

@@ -13,7 +13,7 @@ export const festivals = {
   mightGo: 'Might go',
   mightGoTo: 'Might go to {{name}}',
   hide: 'Hide {{name}}',
-  hidden: '{{name}} is under Hidden. Tap to undo.',
+  hidden: '{{name}} hidden',
   show: 'Show again',
   showName: 'Show {{name}} again',
   plan: 'Add a plan',

@@ -1,5 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { SavePlan } from '@timeline/core/offline/changes';
+import { changesOfShortenings } from '@timeline/core/offline/plan-basis';
 import { nextToSend } from '@timeline/core/offline/queue';
+import { shorteningsFor, withShortenings } from '@timeline/core/plans/making-room';
 import { FOR_ALL_FRIENDS, type Sharing } from '@timeline/core/plans/sharing';
 import { tripsInTheWay } from '@timeline/core/plans/trip-checks';
 import type { Acceptance, Proposal } from '@timeline/core/proposals/schemas';
@@ -10,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { answer, api } from '@/api/client';
 import { Unreachable } from '@/api/errors';
 import { queryKeys } from '@/api/query-keys';
+import { useReachable } from '@/api/reachability';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FormPage } from '@/components/form-page';
@@ -17,6 +21,7 @@ import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { toast } from '@/components/toast';
 import { leaveForm } from '@/navigation/leave-form';
+import { submitEdit } from '@/offline/edits';
 import { useQueue } from '@/offline/queue-store';
 import { syncNow } from '@/offline/sync';
 import { OverlapNotice } from '@/plans/overlap-notice';
@@ -27,9 +32,10 @@ import { TripSummary } from './trip-summary';
 import { useProposal, useProposalChange } from './use-proposals';
 
 /** It never overtakes the offline queue, which may hold a hide switch that must cover the new plan. */
-async function sendAcceptance(id: string, body: Acceptance): Promise<Proposal> {
+async function sendAcceptance(id: string, body: Acceptance, shortened: SavePlan[]): Promise<Proposal> {
   await syncNow();
-  if (nextToSend(useQueue.getState().edits).length > 0) throw new Unreachable();
+  if (!useReachable.getState() || nextToSend(useQueue.getState().edits).length > 0) throw new Unreachable();
+  for (const change of shortened) await submitEdit(change);
   return answer(api.POST('/proposals/{id}/accept', { params: { path: { id } }, body }));
 }
 
@@ -42,11 +48,24 @@ export function AcceptScreen(): ReactElement {
   const query = useProposal(id);
   const [planId] = useState(newId);
   const [sharing, setSharing] = useState<Sharing>(FOR_ALL_FRIENDS);
-  const accept = useProposalChange(() => sendAcceptance(id, { ...sharing, planId }), { inForm: true });
+  const [givingWay, onGivingWay] = useState<string[]>([]);
 
-  const days = query.data?.confirmed;
   const own = useOwnPlans().data;
-  const overlapping = !own || (!!days && tripsInTheWay(own.plans, { id: planId, ...days }).length > 0);
+  const trip = query.data?.confirmed && { ...query.data.confirmed, id: query.data.mine.planId ?? planId };
+  const shortenings = own && trip ? shorteningsFor(own.plans, trip, givingWay) : [];
+  const overlapping =
+    !own || !trip || tripsInTheWay(withShortenings(own, shortenings).plans, trip).length > 0;
+
+  const accept = useProposalChange(
+    () => {
+      // While a trip is still in the way the server will refuse, so no other is shortened for nothing.
+      const shortened = overlapping
+        ? []
+        : changesOfShortenings(own, useQueue.getState().edits, shortenings, planId);
+      return sendAcceptance(id, { ...sharing, planId }, shortened);
+    },
+    { inForm: true },
+  );
 
   function submit(): void {
     accept.mutate(undefined, {
@@ -78,9 +97,7 @@ export function AcceptScreen(): ReactElement {
         {(proposal) => (
           <>
             <TripSummary proposal={proposal} />
-            {proposal.confirmed && (
-              <OverlapNotice days={proposal.confirmed} planId={proposal.mine.planId ?? planId} />
-            )}
+            {own && trip && <OverlapNotice {...{ own, trip, givingWay, onGivingWay }} />}
             <Section title={t('plans.sharing.title')}>
               <AppText size="secondary" tone="secondary">
                 {t('groupTrips.confirmed.privacy')}

@@ -54,6 +54,25 @@ test('an admin approves, declines, hides from and removes people', async () => {
   expect((await askers[0].get('/groups')).groups).toEqual([]);
 });
 
+test('an admin makes another, and can then leave without naming a successor', async () => {
+  const { ana, askers, path } = await groupAskedBy('Ben');
+  await openApp(ana, path);
+  await press('Approve Ben');
+  await screen.findByText('2 members');
+  await press('Ben');
+  await press('Make admin');
+  expect((await answerConfirm('Make admin')).title).toBe('Make Ben an admin?');
+  await press(/^Ben.*Admin/);
+  await screen.findByRole('button', { name: 'Remove from group' });
+  expect(screen.queryByRole('button', { name: 'Make admin' })).toBeNull();
+  expect(await askers[0].get(path)).toMatchObject({ admin: true });
+
+  await press('Close');
+  await press('Leave group');
+  expect((await answerConfirm('Leave group')).message).toMatch(/^You lose its timeline/);
+  await waitFor(async () => expect((await askers[0].get(path)).members).toHaveLength(1));
+});
+
 test('the last admin names a successor on leaving', async () => {
   const { ana, askers, path } = await groupAskedBy('Ben');
   await ana.post(`${path}/requests/${(await ana.get(`${path}/requests`)).requests[0].id}/approve`);

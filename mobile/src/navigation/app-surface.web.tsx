@@ -16,7 +16,7 @@ export function AppSurface({ children }: { children: ReactNode }): ReactElement 
       {children}
       {createPortal(
         // Above sheets and dialogs, which react-native-web puts at 9999.
-        <div style={{ position: 'fixed', top: 0, left: 0, right: 0, zIndex: 10_000 }}>
+        <div style={{ position: 'fixed', bottom: 0, left: 0, right: 0, zIndex: 10_000 }}>
           <ToastHost />
         </div>,
         document.body,

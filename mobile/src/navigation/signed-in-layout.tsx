@@ -9,6 +9,7 @@ import { useAccount } from '@/auth/session';
 import { keepLink } from '@/auth/waiting-link';
 import { useIsWide } from '@/theme/breakpoints';
 import { AccountServices } from './account-services';
+import { CrashedScreen } from './dead-ends';
 import { SideRail } from './tabs-layout';
 
 /** Routes with these names are forms: they rise from the bottom, and leave the page visible behind a dialog. */
@@ -37,6 +38,7 @@ function Screens(): ReactElement {
       <SideRail />
       <View style={styles.screens}>
         <Stack
+          unstable_screenErrorBoundary={CrashedScreen}
           screenOptions={({ route }) => ({ headerShown: false, ...(FORM_ROUTE.test(route.name) && form) })}
         >
           <Stack.Screen name="(tabs)" />

@@ -15,7 +15,7 @@ export async function applyExclusions(change: Change): Promise<void> {
   await unlessGone(answer(api.POST('/plans/{id}/exclusions', options)));
 }
 
-async function sendTogether(changes: Change[]): Promise<(RefusalBody | null)[]> {
+export async function sendTogether(changes: Change[]): Promise<(RefusalBody | null)[]> {
   const edits = changes
     .filter(isPlanChange)
     .map(({ place, kind, ...edit }) => ({ input: null, ...edit, synced: undefined }));

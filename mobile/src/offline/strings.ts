@@ -5,7 +5,7 @@ export const offline = {
   waiting_other: '{{count}} changes waiting',
   refused_one: '{{count}} change was not saved',
   refused_other: '{{count}} changes were not saved',
-  onceSynced: 'Hiding takes effect once this is synced.',
+  onceSynced: 'Hiding takes effect once synced.',
   change: {
     trip: 'Trip to {{city}}',
     festival: 'Festival in {{city}}',

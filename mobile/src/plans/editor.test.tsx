@@ -72,6 +72,27 @@ test('when the answer to a save is lost, trying again makes one trip', async () 
   expect(await tripsOf(ana)).toMatchObject([{ version: 1 }]);
 });
 
+test('a trip that gives way is shortened with the save, also when the answer to it is lost', async () => {
+  const ana = await person();
+  await savePlan(ana, { city: 'Porto', ...days(-3, 0) });
+  await openApp(ana, await newTrip(ana, 'Oslo'));
+  await press(/^End Porto/);
+  await press('Undo');
+  await press(/^End Porto/);
+  await screen.findByText(/^Saving also ends Porto/);
+  expect(await tripsOf(ana)).toMatchObject([days(-3, 0)]);
+  network.beforeAnswer = async ({ url }) => {
+    if (url.endsWith('/batch')) throw new TypeError('Network request failed');
+  };
+  await press('Save trip');
+  await screen.findByRole('button', { name: 'Try again' });
+  network.beforeAnswer = async () => undefined;
+  await press('Try again');
+  await screen.findByRole('button', { name: 'Add a plan' });
+  await waitFor(async () => expect(await keysUnder('queue:')).toEqual([]));
+  expect(await tripsOf(ana)).toMatchObject([days(-3, -1), days(0, 4)]);
+});
+
 test('offline, a trip waits as pending and goes by itself later', async () => {
   const ana = await person();
   await openApp(ana, await newTrip(ana, 'Oslo'));

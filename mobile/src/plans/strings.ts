@@ -19,9 +19,9 @@ export const plans = {
     noEnd: 'No end',
     save: { trip: 'Save trip', chapter: 'Save chapter', festival: 'Save festival' },
     saved: { trip: 'Trip saved', chapter: 'Chapter saved', festival: 'Festival saved' },
-    queued: 'Saved on this device. It will sync when you are back online.',
-    queuedHiding: 'Saved on this device. Hiding takes effect once this is synced.',
-    checkDates: 'These dates cannot be saved. See the note under them.',
+    queued: 'Saved on this device',
+    queuedHiding: 'Saved. Hiding takes effect once synced.',
+    checkDates: 'See the note under the dates.',
     checkForm: 'Check what is marked above, then save again.',
     stale:
       'This plan was changed somewhere else. The form now has those changes and yours. Check it, then save.',
@@ -40,7 +40,10 @@ export const plans = {
     endDate: 'End {{city}} on {{day}}',
     startDate: 'Start {{city}} on {{day}}',
     thisTrip: 'this one',
-    moved: '{{city}} is now {{dates}}',
+    onSaving: {
+      endDate: 'Saving also ends {{city}} on {{day}}',
+      startDate: 'Saving also starts {{city}} on {{day}}',
+    },
   },
 
   chapter: {

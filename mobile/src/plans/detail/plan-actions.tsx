@@ -42,14 +42,14 @@ export function OwnActions({ shown, onClose }: { shown: MyPlan; onClose: () => v
   return (
     <>
       <RoundButton
-        icon="trash-2"
-        label={t('plans.detail.delete')}
-        onPress={() => void askAndDelete(shown, onClose).catch(toast.error)}
-      />
-      <RoundButton
         icon="edit-2"
         label={t('plans.detail.edit')}
         onPress={() => router.push(`/plans/${shown.plan.id}/edit`)}
+      />
+      <RoundButton
+        icon="trash-2"
+        label={t('plans.detail.delete')}
+        onPress={() => void askAndDelete(shown, onClose).catch(toast.error)}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import type { Basis } from '@timeline/core/offline/plan-basis';
 import { type Draft, inputOfDraft } from '@timeline/core/plans/draft';
+import { shorteningsFor, withShortenings } from '@timeline/core/plans/making-room';
 import { outlookOf } from '@timeline/core/plans/outlook';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { type Span, spanOf } from '@timeline/core/spans';
@@ -10,7 +11,7 @@ import { useProfile } from '@/auth/profile';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { BestTips } from '@/tips/best-tips';
-import { OverlapNotice } from '../overlap-notice';
+import { type GivingWay, OverlapNotice } from '../overlap-notice';
 import { ProblemNotice } from '../problem-notice';
 import { AudienceRow } from '../sharing/audience-row';
 import { ChapterEffects } from './chapter-effects';
@@ -21,7 +22,7 @@ import { PreviewRow } from './preview-row';
 const NO_TEXT = { note: '', arrivalTime: '', flightNumber: '' };
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 
-interface Props extends Pick<UseFormReturn<Draft>, 'control' | 'setValue' | 'trigger'> {
+interface Props extends Pick<UseFormReturn<Draft>, 'control' | 'setValue' | 'trigger'>, GivingWay {
   own: OwnPlanList | undefined;
   basis: Basis;
 }
@@ -29,7 +30,7 @@ interface Props extends Pick<UseFormReturn<Draft>, 'control' | 'setValue' | 'tri
 /** Everything that follows from the city, dates and audience. No keystroke renders it again. */
 export const DraftInsights = memo(Insights);
 
-function Insights({ own, basis, control, setValue, trigger }: Props): ReactElement {
+function Insights({ own, basis, control, setValue, trigger, givingWay, onGivingWay }: Props): ReactElement {
   const { t } = useTranslation();
   const { id: ownerId } = useProfile();
   const [kind, place, startDate, endDate, sharing] = useWatch({
@@ -43,26 +44,27 @@ function Insights({ own, basis, control, setValue, trigger }: Props): ReactEleme
     ...inputOfDraft({ kind, place, startDate, endDate, sharing, ...NO_TEXT }),
     returnPlanId,
   };
-  const { after, refusal } = (input && own && outlookOf(own, { planId, input, place }, ownerId)) || {};
+  const trip = dated && kind !== 'chapter' ? { id: planId, startDate, endDate } : undefined;
+  const cleared = own && trip ? withShortenings(own, shorteningsFor(own.plans, trip, givingWay)) : own;
+  const { after, refusal } =
+    (input && cleared && outlookOf(cleared, { planId, input, place }, ownerId)) || {};
   const plan = after?.plans.find(({ id }) => id === planId);
   const move = (field: keyof Span, day: string): void => setValue(field, day, CHANGED);
 
   return (
     <>
-      {refusal?.code === 'trip_overlap' ? (
-        <OverlapNotice days={{ startDate: startDate!, endDate: endDate! }} planId={planId} onMove={move} />
+      {refusal && refusal.code !== 'trip_overlap' ? (
+        <ProblemNotice message={refusal.message}>
+          {refusal.code === 'trip_too_long' && (
+            <Button
+              small
+              label={t('plans.editor.makeChapter')}
+              onPress={() => setValue('kind', 'chapter', CHANGED)}
+            />
+          )}
+        </ProblemNotice>
       ) : (
-        refusal && (
-          <ProblemNotice message={refusal.message}>
-            {refusal.code === 'trip_too_long' && (
-              <Button
-                small
-                label={t('plans.editor.makeChapter')}
-                onPress={() => setValue('kind', 'chapter', CHANGED)}
-              />
-            )}
-          </ProblemNotice>
-        )
+        own && trip && <OverlapNotice {...{ own, trip, givingWay, onGivingWay }} onMove={move} />
       )}
       {after && plan?.kind === 'chapter' && (
         <ChapterEffects before={own!.plans} after={after} chapter={plan} />

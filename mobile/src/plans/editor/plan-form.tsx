@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Draft, draftSchema, type FinishedDraft } from '@timeline/core/plans/draft';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -22,7 +22,8 @@ export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlanList 
   const { control, setValue, trigger } = form;
   const { isDirty, isValid, submitCount } = useFormState({ control });
   const [kind, place] = useWatch({ control, name: ['kind', 'place'] });
-  const { basis, save, busy, error, canRetry } = useSaving(opening, (values) =>
+  const [givingWay, onGivingWay] = useState<string[]>([]);
+  const { basis, save, busy, error, canRetry } = useSaving(opening, givingWay, (values) =>
     form.reset(values, { keepDefaultValues: true }),
   );
 
@@ -40,7 +41,7 @@ export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlanList 
       }
     >
       <WhereAndWhen control={control} />
-      <DraftInsights own={own} {...{ basis, control, setValue, trigger }} />
+      <DraftInsights own={own} {...{ basis, control, setValue, trigger, givingWay, onGivingWay }} />
       {!place && (
         <Button
           kind="text"

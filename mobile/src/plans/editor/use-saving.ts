@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { plansWithChanges } from '@timeline/core/offline/overlay';
-import { type Basis, changeOf, draftIn } from '@timeline/core/offline/plan-basis';
+import { type Basis, changeOf, changesOfShortenings, draftIn } from '@timeline/core/offline/plan-basis';
 import { type Draft, type FinishedDraft, inputOfDraft } from '@timeline/core/plans/draft';
+import { shorteningsFor, withShortenings } from '@timeline/core/plans/making-room';
 import { outlookOf } from '@timeline/core/plans/outlook';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { conflict, Refusal } from '@timeline/core/refusal';
@@ -32,7 +33,7 @@ interface Saving {
 const wordsOf = (draft?: FinishedDraft): string => JSON.stringify(draft && inputOfDraft(draft));
 
 /** Saves the editor's plan and closes it. A plan that has changed elsewhere comes back merged, through `show`. */
-export function useSaving(opening: Opening, show: (values: Draft) => void): Saving {
+export function useSaving(opening: Opening, givingWay: string[], show: (values: Draft) => void): Saving {
   const { t } = useTranslation();
   const { id: ownerId } = useProfile();
   const [{ basis, message }, setOpening] = useState(opening);
@@ -53,11 +54,13 @@ export function useSaving(opening: Opening, show: (values: Draft) => void): Savi
     if (attempts.current === 0 && wordsOf(current) !== wordsOf(basis.seen))
       throw conflict(current ? 'stale_edit' : 'not_found', '');
     const change = changeOf({ ...basis, step: basis.step + attempts.current }, draft);
-    const { refusal } = outlookOf(own, change, ownerId);
+    const shortenings =
+      draft.kind === 'chapter' ? [] : shorteningsFor(own.plans, { ...draft, id: basis.planId }, givingWay);
+    const { refusal } = outlookOf(withShortenings(own, shortenings), change, ownerId);
     if (refusal) throw new Refusal(409, refusal);
 
-    attempts.current++;
-    await submitEdit(change);
+    const { edits } = useQueue.getState();
+    await submitEdit(change, changesOfShortenings(own, edits, shortenings, basis.chain, attempts.current++));
     if (opening.draftId) await discardDraft(opening.draftId);
     await offerWithdrawal(draft);
     if (useReachable.getState()) toast.done(t(`plans.editor.saved.${draft.kind}`));
