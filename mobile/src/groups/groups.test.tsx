@@ -62,7 +62,7 @@ test('an admin makes another, and can then leave without naming a successor', as
   await press('Ben');
   await press('Make admin');
   expect((await answerConfirm('Make admin')).title).toBe('Make Ben an admin?');
-  await press(/^Ben.*Admin/);
+  fireEvent.press(await screen.findByText('Admin'));
   await screen.findByRole('button', { name: 'Remove from group' });
   expect(screen.queryByRole('button', { name: 'Make admin' })).toBeNull();
   expect(await askers[0].get(path)).toMatchObject({ admin: true });

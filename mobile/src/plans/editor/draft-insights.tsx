@@ -44,7 +44,7 @@ function Insights({ own, basis, control, setValue, trigger, givingWay, onGivingW
     ...inputOfDraft({ kind, place, startDate, endDate, sharing, ...NO_TEXT }),
     returnPlanId,
   };
-  const trip = dated && kind !== 'chapter' ? { id: planId, startDate, endDate } : undefined;
+  const trip = dated && kind !== 'chapter' ? { id: planId, startDate, endDate: endDate! } : undefined;
   const cleared = own && trip ? withShortenings(own, shorteningsFor(own.plans, trip, givingWay)) : own;
   const { after, refusal } =
     (input && cleared && outlookOf(cleared, { planId, input, place }, ownerId)) || {};

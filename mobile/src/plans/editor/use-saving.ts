@@ -6,6 +6,7 @@ import { shorteningsFor, withShortenings } from '@timeline/core/plans/making-roo
 import { outlookOf } from '@timeline/core/plans/outlook';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { conflict, Refusal } from '@timeline/core/refusal';
+import { spanOf } from '@timeline/core/spans';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/api/query-client';
@@ -55,7 +56,9 @@ export function useSaving(opening: Opening, givingWay: string[], show: (values: 
       throw conflict(current ? 'stale_edit' : 'not_found', '');
     const change = changeOf({ ...basis, step: basis.step + attempts.current }, draft);
     const shortenings =
-      draft.kind === 'chapter' ? [] : shorteningsFor(own.plans, { ...draft, id: basis.planId }, givingWay);
+      draft.kind === 'chapter'
+        ? []
+        : shorteningsFor(own.plans, { ...spanOf(draft), id: basis.planId }, givingWay);
     const { refusal } = outlookOf(withShortenings(own, shortenings), change, ownerId);
     if (refusal) throw new Refusal(409, refusal);
 
