@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { Refusal, refusalSchema } from '../refusal';
+import { conflict, Refusal, refusalSchema } from '../refusal';
 import { idSchema } from '../text';
 import { withExclusions, withPlanDeleted } from './save';
 import { exclusionsSchema, type Plan, type PlanInput, planInputSchema } from './schemas';
@@ -25,6 +25,12 @@ export const planBatchSchema = z.object({
 /** For each edit, in order: why it was refused, or null. */
 export const planBatchAnswerSchema = z.object({ refusals: z.array(refusalSchema.nullable()) });
 
+/** Past this many tries of edits, a run stops starting again: otherwise one request could keep a server busy for a minute. */
+const MOST_TRIES = 2 * LIMITS.planBatch;
+
+const tooManyConflicts = (): Refusal =>
+  conflict('too_many_conflicts', 'Too many of the changes sent with this one were refused. Save it again.');
+
 /**
  * An owner's plans after a run of edits. When one save of a plan is refused, so are its others: an earlier, more open
  * version must not land alone. The run then starts again without them, since other edits may have relied on them.
@@ -36,17 +42,25 @@ export function withEditsApplied<Edit extends PlanEdit>(
   now: string,
 ): { plans: Plan[]; refusals: Map<Edit, Refusal> } {
   const refusals = new Map<Edit, Refusal>();
+  const alikeTo = (edit: Edit): Edit[] =>
+    edits.filter(({ planId, input }) => planId === edit.planId && !input === !edit.input);
   let plans = [...start];
+  let tries = 0;
   for (let at = 0; at < edits.length; at++) {
     const edit = edits[at]!;
     if (refusals.has(edit)) continue;
+    tries++;
     try {
       plans = edit.input ? save(plans, edit.input, edit) : withPlanDeleted(plans, edit.planId);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      const alike = edits.filter(({ planId, input }) => planId === edit.planId && !input === !edit.input);
+      const alike = alikeTo(edit);
       for (const other of alike) refusals.set(other, error);
       if (alike[0] === edit) continue;
+      // Only a plan that is edited twice can call for another start.
+      if (tries > MOST_TRIES)
+        for (const other of edits)
+          if (!refusals.has(other) && alikeTo(other).length > 1) refusals.set(other, tooManyConflicts());
       plans = [...start];
       at = -1;
     }
