@@ -1,7 +1,9 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { ALL_TIME } from '@timeline/core/spans';
 import { circleAsSeen } from '@timeline/core/visibility/circle';
-import { eq, getTableName, is } from 'drizzle-orm';
+import { eq, getTableName, is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { expect, onTestFinished, test } from 'vitest';
 import { backUpToFile, moveToPostgres, restoreFromFile } from '../cli/keep-data';
@@ -9,7 +11,7 @@ import * as schema from '../db/schema';
 import { openStore } from '../db/store';
 import { serverFile } from '../paths';
 import { CITY } from '../testing/server';
-import { createTestDatabase, TEST_DATABASE_URL } from '../testing/store';
+import { createTestDatabase, openTestStore, TEST_DATABASE_URL } from '../testing/store';
 import { temporaryFolder } from '../testing/temporary-folder';
 import { loadCircle } from '../timeline/circle';
 
@@ -51,6 +53,27 @@ test('a backup restores every row, and is refused over existing accounts', async
   expect(rows.photos).toHaveLength(1);
   expect(await everyRow(await restored(file))).toEqual(rows);
   await expect(restoreFromFile(first, file)).rejects.toThrow(/account/);
+});
+
+test('a damaged backup is refused in plain words, and leaves the database ready for a whole one', async () => {
+  const location = { dataDir: temporaryFolder() };
+  const file = join(temporaryFolder(), 'backup.gz');
+  const restoring = (bytes) => (writeFileSync(file, bytes), restoreFromFile(location, file));
+  const whole = readFileSync(RELEASED);
+  const text = gunzipSync(whole).toString();
+
+  await expect(restoring(whole.subarray(0, -4))).rejects.toThrow('unexpected end of file');
+  await expect(restoring(text)).rejects.toThrow('as a gzipped backup');
+  await expect(restoring(gzipSync(text.replace(/^users\t.*\n/m, '')))).rejects.toThrow(/damaged[^@]*$/);
+  await restoring(gzipSync(`${text}\n`));
+  expect((await everyRow(location)).users).toHaveLength(3);
+});
+
+test('the schema keeps nothing outside its tables, which are all that a backup holds', async () => {
+  const { db, close } = await openTestStore();
+  onTestFinished(close);
+  const isSequenceOrStoredView = sql`relnamespace = 'public'::regnamespace and relkind in ('S', 'm')`;
+  expect(await db.$count(sql`pg_class`, isSequenceOrStoredView)).toBe(0);
 });
 
 test.runIf(TEST_DATABASE_URL)('moving to PostgreSQL keeps every row', async () => {

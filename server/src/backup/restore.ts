@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
+import { errorCode } from '../db/failures';
 import { knownMigrations, migrateDatabase, migrateTo } from '../db/migrate';
 import { users } from '../db/schema';
 import { type Database, openStore, type StoreLocation } from '../db/store';
@@ -18,7 +19,7 @@ async function* readLines(file: string): AsyncGenerator<string, undefined> {
     yield* createInterface({ input: pipeline(createReadStream(file), createGunzip(), () => {}) });
   } catch (error) {
     throw new OperatorError(
-      `Cannot read ${file} as a backup: ${(error as Error).message}. Nothing was restored.`,
+      `Cannot read ${file} as a gzipped backup: ${(error as Error).message}. Nothing was restored.`,
     );
   }
 }
@@ -38,6 +39,15 @@ function readHeader(line: string | undefined, file: string): Header {
   return header;
 }
 
+/** The SQLSTATE classes of a bad value, a broken constraint and an unknown table. */
+const isBadData = (error: unknown): boolean => /^(22|23|42P01|42601)/.test(errorCode(error) ?? '');
+
+// The database's own error would quote people's rows.
+const damaged = (file: string, error: unknown): OperatorError =>
+  new OperatorError(
+    `${file} is damaged or has been edited: the database refused a row (SQLSTATE ${errorCode(error)}). Nothing was restored.`,
+  );
+
 async function loadRows(tx: Database, lines: AsyncIterable<string>): Promise<void> {
   let batch = { table: '', rows: '' };
   async function insertBatch(): Promise<void> {
@@ -49,6 +59,7 @@ async function loadRows(tx: Database, lines: AsyncIterable<string>): Promise<voi
   }
 
   for await (const line of lines) {
+    if (!line.trim()) continue;
     const { table, row } = readRowLine(line);
     if (table === batch.table && batch.rows.length < BATCH_CHARACTERS) {
       batch.rows += `,${row}`;
@@ -82,7 +93,9 @@ export async function restore(file: string, location: StoreLocation): Promise<vo
         );
       }
       await tx.execute(sql`truncate ${tables}`);
-      await withoutKeysOrTriggers(tx, () => loadRows(tx, lines));
+      await withoutKeysOrTriggers(tx, () => loadRows(tx, lines)).catch((error: unknown) => {
+        throw isBadData(error) ? damaged(file, error) : error;
+      });
     });
     await migrateDatabase(db);
     await db.execute(sql`analyze`);

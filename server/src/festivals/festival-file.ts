@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { daySchema } from '@timeline/core/days';
 import { festivalIdSchema } from '@timeline/core/festivals/schemas';
 import { foldLatin } from '@timeline/core/fold';
 import { LIMITS } from '@timeline/core/limits';
@@ -10,8 +9,7 @@ import { z } from 'zod';
 import { OperatorError } from '../operator-error';
 import type { Gazetteer } from '../places/gazetteer';
 import type { Edition } from './bundled';
-
-const day = z.string({ error: 'Give a date as YYYY-MM-DD.' }).trim().pipe(daySchema);
+import { typedDaySchema } from './typed-day';
 
 const entrySchema = z
   .strictObject({
@@ -19,8 +17,8 @@ const entrySchema = z
     name: lineOfText('A name', LIMITS.festivalName),
     city: lineOfText('A city', LIMITS.placeQuery).nullish(),
     placeId: z.coerce.string().trim().nullish(),
-    startDate: day,
-    endDate: day,
+    startDate: typedDaySchema,
+    endDate: typedDaySchema,
   })
   .refine((entry) => entry.startDate <= entry.endDate, {
     path: ['endDate'],

@@ -95,7 +95,7 @@ test.each([
   [{ city: 'Lisbn' }, /2267057 \(Lisbon/],
   [{ city: null }, /Give "city"/],
   [{ placeId: '0' }, /no city has the id 0/],
-  [{ startDate: '01/05/2029' }, /startDate "01\/05\/2029": Give a real date as YYYY-MM-DD/],
+  [{ startDate: '01/05/2029' }, /startDate "01\/05\/2029": It could be 2029-05-01 or 2029-01-05/],
   [{ endDate: '2029-04-30' }, /before startDate/],
   [{ endDate: '2029-12-01' }, /can last 90 days/],
   [{ name: '' }, /A name is needed/],

@@ -107,6 +107,11 @@ test('a photo is served only to people who may see its owner', async () => {
   expect(await statuses()).toEqual([404, 404]);
 });
 
+test('a photo may come as a data: address', async () => {
+  const base64 = `data:image/png;base64,${(await canvas(8, 8).png().toBuffer()).toString('base64')}`;
+  expect((await (await server.member('Ana')).put('/me/photo', { base64 })).photoUrl).toContain('/photo');
+});
+
 test('a new photo has a new address, and a removed one is gone', async () => {
   const ana = await memberWithPhoto('Ana');
   const { photoUrl } = (await upload(ana, await canvas(40, 50).webp().toBuffer())).body;

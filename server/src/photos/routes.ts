@@ -10,7 +10,10 @@ import { photoSeenBy, setPhoto } from './queries';
 
 const SEND_BASE64 = 'Send the picture as base64.';
 const uploadSchema = z.object({
-  base64: z.string({ error: SEND_BASE64 }).regex(/^\s*[\w+/-]{4}/, SEND_BASE64),
+  base64: z
+    .string({ error: SEND_BASE64 })
+    .overwrite((text) => text.replace(/^data:[\w/]*;base64,/, ''))
+    .regex(/^\s*[\w+/-]{4}/, SEND_BASE64),
 });
 
 export function photoRoutes(api: Api, services: Services): void {
