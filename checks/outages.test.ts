@@ -8,13 +8,14 @@ import { plans } from '../server/src/db/schema';
 import { openStore } from '../server/src/db/store';
 import { freePort } from '../server/src/testing/free-port';
 import { startMailServer } from '../server/src/testing/mail-server';
+import { outboxEmpties } from '../server/src/testing/outbox';
 import { startPostgres } from '../server/src/testing/postgres';
 import { clientOf } from '../server/src/testing/client';
 import { befriend, createPerson, placeIdOf } from '../server/src/testing/remote-people';
 import { temporaryFolder } from '../server/src/testing/temporary-folder';
 import { expectCrossingsOfFullRecompute } from './recompute';
 import { command, rounds, runToEnd, tripAhead } from './support';
-import { expectWoken, outboxEmpties } from './waiting';
+import { expectWoken } from './waiting';
 
 const RESTARTS = rounds(3, 20);
 

@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { ALLOWANCES } from '../server/src/limits/allowances';
 import { bearer, clientOf } from '../server/src/testing/client';
 import { dice } from '../server/src/testing/dice';
+import { outboxEmpties } from '../server/src/testing/outbox';
 import { befriend, createPerson, placeIdOf, savePlan } from '../server/src/testing/remote-people';
 import { expectCrossingsOfFullRecompute } from './recompute';
-import { expectWoken, outboxEmpties } from './waiting';
+import { expectWoken } from './waiting';
 import { command, emptyPostgresDatabase, openForTest, rounds, tripAhead } from './support';
 
 const BURSTS = rounds(40, 500);

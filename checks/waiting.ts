@@ -1,10 +1,6 @@
 import { LIMITS } from '@timeline/core/limits';
-import { isNotNull } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { LEASE_SECONDS } from '../server/src/alerts/outbox';
 import { WAIT_MS } from '../server/src/alerts/waiting-apps';
-import { alerts } from '../server/src/db/schema';
-import type { Database } from '../server/src/db/store';
 import { bearer, clientOf } from '../server/src/testing/client';
 
 /** Has a person's apps wait on each of these servers, and expects `cause` to wake them all with one more alert. */
@@ -16,11 +12,12 @@ export async function expectWoken(
   const apps = servers.map((server) => clientOf(server, bearer(token)));
   const before = await apps[0].get('/notifications/unread');
   const runsOutAt = performance.now() + WAIT_MS;
-  const polls = apps.map((app) =>
-    Array.from({ length: LIMITS.openApps + 1 }, () =>
-      app.call('GET', `/notifications/unread?after=${before.version}`),
-    ),
-  );
+  /** As the app does, it waits again when an earlier alert's sending wakes it for nothing. */
+  async function news(app) {
+    const answer = await app.call('GET', `/notifications/unread?after=${before.version}`);
+    return answer.body.version === before.version ? news(app) : answer;
+  }
+  const polls = apps.map((app) => Array.from({ length: LIMITS.openApps + 1 }, () => news(app)));
   // The one too many is refused, which shows that the others are waiting.
   for (const onOneServer of polls) expect((await Promise.race(onOneServer)).status).toBe(429);
 
@@ -31,9 +28,3 @@ export async function expectWoken(
   );
   expect(performance.now(), 'they were woken, and did not just run out').toBeLessThan(runsOutAt);
 }
-
-/** An alert is sent some time after it is stored, and sending wakes that person's apps. */
-export const outboxEmpties = (db: Database) =>
-  expect
-    .poll(() => db.$count(alerts, isNotNull(alerts.sendAfter)), { timeout: 3 * LEASE_SECONDS * 1000 })
-    .toBe(0);

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { buildApp } from '../app';
 import { alerts } from '../db/schema';
+import { outboxEmpties } from '../testing/outbox';
 import { CITY, type Member, startTestServer, type TestServer } from '../testing/server';
 import { CALLS_KEPT, createLocalNotifier } from './local-notifier';
 
@@ -30,8 +31,6 @@ afterEach(async () => {
 });
 
 const SOON = { timeout: 30_000 };
-const outboxEmpties = () =>
-  expect.poll(() => server.services.db.$count(alerts, sql`send_after is not null`), SOON).toBe(0);
 const titlesFor = ({ id }: Member) => sent.filter(({ userId }) => userId === id).map(({ title }) => title);
 const ping = (from: Member, to: Member) => from.ok('POST', '/pings', { toId: to.id, presetId: 'meet' });
 
@@ -40,7 +39,7 @@ async function circle(...homes: string[]) {
   const people = [await server.member('Ana')];
   for (const [at, home] of homes.entries()) people.push(await server.member(['Ben', 'Cy', 'Di'][at], home));
   await server.befriend(people[0], ...people.slice(1));
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   sent = [];
   return people;
 }
@@ -60,9 +59,9 @@ test('a crossing notifies each side once, and changing its dates does not', asyn
   const [ana, ben] = await circle(CITY.oslo);
   await ben.trip(CITY.lisbon, '2027-03-10', '2027-03-14');
   const { id } = await ana.trip(CITY.lisbon, '2027-03-12', '2027-03-16');
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   await ana.trip(CITY.lisbon, '2027-03-11', '2027-03-16', { id });
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   expect([titlesFor(ana), titlesFor(ben)]).toEqual([
     ['You and Ben cross in Lisbon'],
     ['You and Ana cross in Lisbon'],
@@ -72,7 +71,7 @@ test('a crossing notifies each side once, and changing its dates does not', asyn
 test('several crossings from one save are one notification and several entries', async () => {
   const [ana, ...friends] = await circle(CITY.lisbon, CITY.lisbon, CITY.porto);
   await ana.trip(CITY.lisbon, '2027-03-12', '2027-03-16');
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   expect(titlesFor(ana)).toEqual(['3 new crossings']);
   expect(await ana.alerts()).toHaveLength(3);
   expect(friends.map((friend) => titlesFor(friend).length)).toEqual([1, 1, 1]);
@@ -85,7 +84,7 @@ test('a failed send is retried for that side alone, in the words that are true b
   await expect.poll(() => tries.length, SOON).toBe(2);
   await ana.trip(CITY.oslo, '2027-03-01', '2027-03-02', { id });
   onSend = () => {};
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   expect(sent.map(({ userId, body }) => [userId, body])).toEqual([
     [ana.id, 'Fri 12 – Tue 16 Mar 2027'],
     [ben.id, 'Mon 1 – Tue 2 Mar 2027'],
@@ -116,7 +115,7 @@ test.each([
   await expect.poll(() => tries.length, SOON).toBeGreaterThan(0);
   await change(ana, ben, id);
   onSend = () => {};
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   expect(titlesFor(ben)).toEqual([]);
   expect(await ben.ok('POST', '/notifications/announcements')).toEqual({ announcements: [] });
 });
@@ -147,7 +146,7 @@ test('each switch silences its own kind and no other', async () => {
       lengthDays: 2,
       inviteeIds: [ben.id],
     });
-    await outboxEmpties();
+    await outboxEmpties(server.services.db);
     expect(
       Object.keys(kinds).filter((kind) => !titlesFor(ben).some((title) => kinds[kind].test(title))),
     ).toEqual([off]);
@@ -158,7 +157,7 @@ test('several senders on one database send each batch once and whole', async () 
   const [ana] = await circle(CITY.lisbon, CITY.lisbon, CITY.lisbon);
   const others = await Promise.all([1, 2, 3].map(() => buildApp(server.services).ready()));
   for (let day = 10; day < 20; day++) await ana.trip(CITY.lisbon, `2027-03-${day}`, `2027-03-${day}`);
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   await Promise.all(others.map((app) => app.close()));
   expect(titlesFor(ana)).toEqual(Array(10).fill('3 new crossings'));
   expect(sent).toHaveLength(40);
@@ -174,7 +173,7 @@ test('a send that hangs holds up neither writes nor the shutdown, and the next s
 
   onSend = () => {};
   const next = await buildApp(server.services).ready();
-  await outboxEmpties();
+  await outboxEmpties(server.services.db);
   await next.close();
   expect(titlesFor(ben)).toEqual(['Ana']);
 });
