@@ -9,7 +9,7 @@ interface NodeFileSystem {
 }
 
 /** Windows cannot sync a folder or a file opened for reading. PostgreSQL skips those there too. */
-export function syncDescriptor(descriptor: number): void {
+function syncDescriptor(descriptor: number): void {
   try {
     fs.fsyncSync(descriptor);
   } catch (error) {

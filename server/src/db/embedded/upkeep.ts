@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-export const UPKEEP_EVERY_MS = 5_000;
+const UPKEEP_EVERY_MS = 5_000;
 const CHECKPOINT_AFTER_BYTES = 16 * 1024 * 1024;
 
 /** The threshold is autovacuum's own for statistics: fifty rows and a tenth of the table. */
