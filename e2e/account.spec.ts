@@ -47,6 +47,17 @@ test('a new crossing reaches an open app and is listed once', async ({ person, v
   await expect(page.getByText('You and Ben cross in Köln')).toHaveCount(1);
 });
 
+test('a notification switch is flipped from the keyboard, and holds', async ({ person, visit }) => {
+  const ana = await person();
+  const page = await visit(ana, '/settings/notifications');
+  const pings = page.getByRole('switch', { name: 'Pings' });
+  await expect(pings).toBeChecked();
+  await pings.press('Space');
+  await expect.poll(async () => (await ana.get('/me')).alertSwitches.pings).toBe(false);
+  await expect(pings).not.toBeChecked();
+  await expectAccessible(page);
+});
+
 test('Settings exports the user’s data, then deletes the account and signs out', async ({
   person,
   visit,

@@ -36,6 +36,19 @@ test('friends are listed by name and filtered, and a profile shows plans and tip
   await expect.poll(async () => (await ines.get('/friends')).friends).toEqual([]);
 });
 
+test('on a 320-point phone a request keeps its name on one line, above its answers', async ({
+  person,
+  visit,
+}) => {
+  const [ana, asker] = [await person(), await person({ name: 'Konstantina' })];
+  await asker.post('/friends/requests', { handle: ana.handle });
+  const page = await visit(ana, '/friends', { viewport: { width: 320, height: 640 } });
+  const name = (await page.getByText('Konstantina', { exact: true }).boundingBox())!;
+  const accept = (await page.getByRole('button', { name: 'Accept Konstantina' }).boundingBox())!;
+  expect(name.height).toBeLessThan(30);
+  expect(accept.y).toBeGreaterThan(name.y + name.height);
+});
+
 test('a photo chosen at onboarding opens at full size for a friend', async ({ person, visit, server }) => {
   const handle = `n${randomUUID().slice(0, 8)}`;
   const newcomer = await signIn(server, `${handle}@example.com`);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { befriend, expect, expectAccessible, savePlan, test as base } from './support/fixtures';
 import { tapFirstTrip } from './support/grid';
 import {
@@ -36,15 +36,19 @@ const test = base.extend({
   },
 });
 
+/** What a cut-off page's requests meet. It is swapped, since changing Playwright's routes lets go of requests in flight. */
+let line: (route: Route) => Promise<void>;
+
 /** Unlike `setOffline`, this lets the page itself be loaded again, as an installed app can be. */
 async function cutOff(page: Page) {
-  await page.context().route('**/api/**', (route) => route.abort());
+  line = (route) => route.abort();
+  await page.context().route('**/api/**', (route) => line(route));
   await page.reload();
   await expect(page.getByText(/^Offline/)).toBeVisible();
 }
 
 async function reconnect(page: Page) {
-  await page.context().unrouteAll();
+  line = (route) => route.continue();
   await page.evaluate(() => dispatchEvent(new Event('online')));
 }
 
@@ -105,8 +109,14 @@ test('a reply lost after the server saved makes one trip, and the next edit is n
 }) => {
   await cutOff(page);
   await addTrip(page, 'Lisbon', days(0, 4));
-  await page.route('**/api/me', (route) => route.continue(), { times: 1 });
-  await page.route('**/api/plans/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  line = async (route) => {
+    if (route.request().url().endsWith('/api/me')) return route.continue();
+    if (route.request().method() === 'PUT') {
+      line = (later) => later.abort();
+      await route.fetch();
+    }
+    await route.abort();
+  };
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect.poll(() => plansOf(ana)).toHaveLength(1);
   await expect(ownRow(page)).toHaveAccessibleName(/Pending/);

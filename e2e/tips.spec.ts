@@ -137,7 +137,8 @@ test('tips for a coming trip are read, ticked and written offline, and sent late
     .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('"tips"')).length))
     .toBe(3);
 
-  await page.route('**/api/**', (route) => route.abort());
+  let cutOff = true;
+  await page.route('**/api/**', (route) => (cutOff ? route.abort() : route.continue()));
   await page.goto('/tips');
   await button(page, /^Lisbon.*2 tips · 1 agreed place/).click();
   await page.getByRole('checkbox', { name: 'Shortlist Pastéis de Belém' }).click();
@@ -153,7 +154,7 @@ test('tips for a coming trip are read, ticked and written offline, and sent late
   await expect(page.getByRole('checkbox', { name: 'Shortlist Pastéis de Belém' })).toBeChecked();
   expect(await ownTips(me)).toEqual([]);
 
-  await page.unroute('**/api/**');
+  cutOff = false;
   await expect
     .poll(() => ownTips(me), { timeout: 45_000 })
     .toMatchObject([{ venueName: 'Pastéis de Belém' }, { venueName: 'Ramiro' }]);

@@ -1,4 +1,4 @@
-import { FREE_COLOUR_PAIR_IDS } from './free-colours';
+export const FREE_COLOUR_PAIR_IDS = ['navy', 'pine', 'rust', 'violet'] as const;
 
 /** A solid for trips and a tint for home, each with the colour of the label on it. */
 export interface PairShades {

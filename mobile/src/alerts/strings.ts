@@ -15,11 +15,11 @@ export const alerts = {
     message: 'You will hear here when your plans cross a friend’s, or when someone pings or invites you.',
   },
   permission: {
-    title: 'Notifications are off',
-    askable: 'Turn them on to hear of a crossing while you are elsewhere.',
-    refused: 'Allow them in your system settings to hear of a crossing while you are elsewhere.',
+    title: 'This device is not notifying you',
+    askable: 'Allow notifications to hear of a crossing while you are elsewhere.',
+    refused: 'Allow notifications in your system settings to hear of a crossing while you are elsewhere.',
     refusedOnWeb:
-      'Allow them in your browser’s settings for this site to hear of a crossing from another tab.',
+      'Allow notifications in your browser’s settings for this site to hear of a crossing from another tab.',
     turnOn: 'Turn on',
     openSettings: 'Open settings',
   },

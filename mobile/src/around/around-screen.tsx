@@ -18,6 +18,7 @@ import { PersonRow } from '@/friends/person-row';
 import { useFriends } from '@/friends/use-friends';
 import { PingButton } from '@/pings/ping-button';
 import { useTimeline } from '@/timeline/use-timeline';
+import { dotted } from '@/utils/dotted';
 import { useRefetchOnReturn } from '@/utils/use-refetch-on-return';
 import { useToday } from '@/utils/use-today';
 
@@ -84,7 +85,7 @@ function weekendSection(t: TFunction, { rows: [own, ...others], places }: Timeli
     title: t('around.weekendIn', { city }),
     note: spanInWords(weekend, today),
     rows: friendsAround(others, placeId, weekend).map(({ user, state, days }) =>
-      pingableRow(user, `${t(`around.state.${state}`)} · ${t(`around.days.${days}`)}`),
+      pingableRow(user, dotted(t(`around.state.${state}`), t(`around.days.${days}`))),
     ),
     empty: t('around.nobody', { city }),
   };

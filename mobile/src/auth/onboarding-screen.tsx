@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/free-colours';
+import { FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/colour-pairs';
 import { type Onboarding, onboardingSchema } from '@timeline/core/people/schemas';
 import type { Place } from '@timeline/core/places/schemas';
 import { Refusal } from '@timeline/core/refusal';
@@ -34,8 +34,6 @@ export function OnboardingScreen(): ReactElement {
     defaultValues: { displayName: '', handle: '', homePlaceId: '', homeSince: currentDay() },
   });
   const homeId = useController({ control, name: 'homePlaceId' });
-  const day = useController({ control, name: 'birthdayDay' });
-  const month = useController({ control, name: 'birthdayMonth' });
 
   const finish = useMutation({
     async mutationFn(profile: Onboarding) {
@@ -84,13 +82,7 @@ export function OnboardingScreen(): ReactElement {
           homeId.field.onChange(place.id);
         }}
       />
-      <BirthdayInput
-        day={day.field.value}
-        month={month.field.value}
-        onChangeDay={day.field.onChange}
-        onChangeMonth={month.field.onChange}
-        error={(day.fieldState.error ?? month.fieldState.error)?.message}
-      />
+      <BirthdayInput control={control} />
       <InlineError message={failure} />
       <Button
         label={t(failure ? 'common.retry' : 'auth.onboarding.finish')}

@@ -24,7 +24,7 @@ export function Card({ rows, style, children, ...props }: Props): ReactElement {
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const styles = useLook();
   return <View style={styles.divider} />;
 }

@@ -12,11 +12,10 @@ export interface DayInputProps extends FieldProps {
   /** Makes the day optional. */
   onClear?: () => void;
   min?: Day;
-  max?: Day;
   placeholder?: string;
 }
 
-export function DayInput({ value, onChange, min, max, placeholder, ...field }: DayInputProps): ReactElement {
+export function DayInput({ value, onChange, min, placeholder, ...field }: DayInputProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [open, setOpen] = useState(false);
@@ -34,7 +33,6 @@ export function DayInput({ value, onChange, min, max, placeholder, ...field }: D
           mode="date"
           initial={noonOn(value ?? min ?? today)}
           minimumDate={min ? noonOn(min) : undefined}
-          maximumDate={max ? noonOn(max) : undefined}
           onPick={(moment) => onChange(dayOnDevice(moment))}
           onClose={() => setOpen(false)}
         />

@@ -16,7 +16,6 @@ export function DayInput({
   onChange,
   onClear,
   min,
-  max,
   placeholder,
   ...field
 }: DayInputProps): ReactElement {
@@ -40,7 +39,7 @@ export function DayInput({
           aria-invalid={!!field.error}
           value={unfinished ?? value ?? ''}
           min={min ?? FIRST_DAY}
-          max={max ?? LAST_DAY}
+          max={LAST_DAY}
           onClick={(event) => event.currentTarget.showPicker()}
           onFocus={() => setFocused(true)}
           onBlur={() => {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/theme/breakpoints';
 import { size, space } from '@/theme/tokens';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -32,6 +33,8 @@ export function ListRow({
 }: Props): ReactElement {
   const tone = destructive ? 'red' : 'text';
   const leadsOn = press.onPress && !trailing && !destructive;
+  const cramped = useIsCramped();
+  const lines = [subtitle, cramped && value].filter(Boolean).join('\n');
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone} /> : leading}
@@ -39,13 +42,13 @@ export function ListRow({
         <AppText weight="medium" tone={tone}>
           {title}
         </AppText>
-        {!!subtitle && (
+        {!!lines && (
           <AppText size="secondary" tone="secondary">
-            {subtitle}
+            {lines}
           </AppText>
         )}
       </View>
-      {!!value && (
+      {!!value && !cramped && (
         <AppText size="secondary" tone="secondary" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

@@ -12,7 +12,6 @@ interface Props {
   mode: 'date' | 'time';
   initial: Date;
   minimumDate?: Date;
-  maximumDate?: Date;
   onPick: (moment: Date) => void;
   onClose: () => void;
 }

@@ -9,10 +9,10 @@ import { matching } from '@/utils/matching';
 import { AppText } from './app-text';
 import { Avatar } from './avatar';
 import { Button } from './button';
-import { Icon } from './icon';
 import { SearchInput } from './input';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
+import { Tick } from './tick';
 
 interface Props {
   open: boolean;
@@ -88,7 +88,7 @@ function PeopleList({
             title={person.displayName}
             subtitle={person.note ?? (person.handle && `@${person.handle}`)}
             leading={<Avatar person={person} />}
-            mark={<Icon size={22} {...(chosen.has(person.id) ? TICKED : UNTICKED)} />}
+            mark={<Tick chosen={chosen.has(person.id)} />}
             onPress={() => toggle(person.id)}
           />
         )}
@@ -104,9 +104,6 @@ function PeopleList({
     </>
   );
 }
-
-const TICKED = { name: 'check-circle', tone: 'accent' } as const;
-const UNTICKED = { name: 'circle', tone: 'secondary' } as const;
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.gutter, marginTop: space.xs },

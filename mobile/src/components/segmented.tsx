@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useIsNarrow } from '@/theme/breakpoints';
 import { haptics } from '@/theme/motion';
 import { themed } from '@/theme/themed';
 import { corner, size, space } from '@/theme/tokens';
@@ -22,6 +23,7 @@ export function Segmented<Value extends string>({
   style,
 }: Props<Value>): ReactElement {
   const styles = useLook();
+  const narrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -35,7 +37,7 @@ export function Segmented<Value extends string>({
               haptics.choice();
               onChange(option.value);
             }}
-            style={styles.option}
+            style={[styles.option, narrow && styles.fitted]}
           >
             <View style={[styles.face, chosen && styles.chosen]}>
               <AppText
@@ -43,6 +45,7 @@ export function Segmented<Value extends string>({
                 weight={chosen ? 'strong' : 'medium'}
                 tone={chosen ? 'text' : 'secondary'}
                 centred
+                numberOfLines={1}
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}
@@ -57,7 +60,16 @@ export function Segmented<Value extends string>({
 
 const useLook = themed((colours) => ({
   track: { flexDirection: 'row', borderRadius: corner.button, backgroundColor: colours.quiet },
-  option: { flex: 1, minHeight: size.tap, padding: space.xs, borderRadius: corner.button },
+  // A longer word takes room from the shorter ones.
+  fitted: { flexBasis: 'auto' },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: size.tap,
+    padding: space.xs,
+    borderRadius: corner.button,
+  },
   face: { flexGrow: 1, justifyContent: 'center', borderRadius: corner.button - 3 },
   chosen: { backgroundColor: colours.raised, boxShadow: colours.lift },
 }));

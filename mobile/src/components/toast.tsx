@@ -1,33 +1,31 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { errorMessage } from '@/api/errors';
 import { haptics } from '@/theme/motion';
-import { themed } from '@/theme/themed';
-import { corner, size, space } from '@/theme/tokens';
+import { COLOURS, corner, size, space } from '@/theme/tokens';
 import { AppText } from './app-text';
-import { Button } from './button';
 import { Icon } from './icon';
 
-const LOOKS = {
-  success: { name: 'check-circle', tone: 'accent' },
-  info: { name: 'info', tone: 'accent' },
-  error: { name: 'alert-circle', tone: 'red' },
-} as const;
+const ICONS = { success: 'check-circle', info: 'info', error: 'alert-circle' } as const;
+type Kind = keyof typeof ICONS;
+
+/** A toast is dark in both schemes, so that it is never taken for one of the cards under it. */
+const DARK = COLOURS.dark;
 
 /** Clears the tab bar with the floating button above it, and so a form's footer too. */
 const ABOVE_CONTROLS = 152;
 
 interface Extras {
-  /** A second, quieter line. */
+  /** A second line, cut short if it does not fit. */
   detail?: string;
-  /** A button at the end. */
+  /** What a tap does, besides closing it. */
   action?: { label: string; onPress: () => void };
 }
 
-function show(type: keyof typeof LOOKS, message: string, extras: Extras = {}): void {
+function show(type: Kind, message: string, extras: Extras = {}): void {
   Toast.show({ type, text1: message, props: extras, visibilityTime: type === 'success' ? 2_500 : 6_000 });
   AccessibilityInfo.announceForAccessibility([message, extras.detail].filter(Boolean).join('. '));
 }
@@ -44,37 +42,39 @@ export const toast = {
 };
 
 function Bubble({ type, text1, props, isVisible, hide }: ToastConfigParams<Extras>): ReactElement | null {
-  const styles = useLook();
   const { detail, action } = props;
   if (!isVisible) return null;
   return (
-    <View role="alert" style={[styles.bubble, !action && styles.untouchable]}>
-      <BlurView intensity={40} style={StyleSheet.absoluteFill} />
-      <View style={styles.content}>
-        <Icon {...LOOKS[type as keyof typeof LOOKS]} />
-        <View style={styles.words}>
-          <AppText size="secondary" weight="medium">
-            {text1}
-          </AppText>
-          {!!detail && (
-            <AppText size="secondary" tone="secondary" numberOfLines={1}>
-              {detail}
+    <View style={styles.gutters}>
+      <Pressable
+        role="alert"
+        tabIndex={-1}
+        onPress={() => {
+          hide();
+          action?.onPress();
+        }}
+        style={styles.bubble}
+      >
+        <BlurView intensity={40} style={StyleSheet.absoluteFill} />
+        <View style={styles.content}>
+          <Icon name={ICONS[type as Kind]} colour={type === 'error' ? DARK.red : DARK.accent} />
+          <View style={styles.words}>
+            <AppText size="secondary" weight={detail ? 'strong' : 'medium'} style={styles.message}>
+              {text1}
+            </AppText>
+            {!!detail && (
+              <AppText size="secondary" numberOfLines={1} style={styles.message}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+          {action && (
+            <AppText size="secondary" weight="strong" style={styles.action}>
+              {action.label}
             </AppText>
           )}
         </View>
-        {action && (
-          <Button
-            small
-            kind="text"
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+      </Pressable>
     </View>
   );
 }
@@ -87,15 +87,14 @@ export function ToastHost(): ReactElement {
   return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + ABOVE_CONTROLS} />;
 }
 
-const useLook = themed((colours) => ({
+const styles = StyleSheet.create({
+  gutters: { maxWidth: '100%', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
   bubble: {
     maxWidth: size.dialog,
-    marginHorizontal: space.gutter,
     overflow: 'hidden',
     borderRadius: corner.card,
-    boxShadow: colours.float,
+    boxShadow: COLOURS.light.float,
   },
-  untouchable: { pointerEvents: 'none' },
   content: {
     minHeight: size.tap,
     flexDirection: 'row',
@@ -103,8 +102,9 @@ const useLook = themed((colours) => ({
     gap: space.m,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
-    backgroundColor: colours.frost,
+    backgroundColor: DARK.frost,
   },
   words: { flexShrink: 1 },
-  action: { marginVertical: -space.m, marginRight: -space.s },
-}));
+  message: { color: DARK.text },
+  action: { color: DARK.accent },
+});

@@ -14,6 +14,7 @@ import { Tappable } from '@/components/tappable';
 import { toast } from '@/components/toast';
 import { PersonRow } from '@/friends/person-row';
 import { size, space } from '@/theme/tokens';
+import { dotted } from '@/utils/dotted';
 import { useToday } from '@/utils/use-today';
 import { useMarkFestival } from './use-festivals';
 
@@ -47,7 +48,7 @@ export function FestivalRow({ festival }: { festival: Festival }): ReactElement 
           </AppText>
           <AppText size="secondary" tone="secondary">{`${place.name}, ${place.country}`}</AppText>
           <AppText size="secondary" tone="secondary">
-            {spanInWords(festival, today) + (usualDates ? ` · ${t('festivals.usualDates')}` : '')}
+            {dotted(spanInWords(festival, today), usualDates && t('festivals.usualDates'))}
           </AppText>
         </View>
         {mark !== 'hidden' && (

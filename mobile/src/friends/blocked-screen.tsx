@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Aside } from '@/components/aside';
 import { Button } from '@/components/button';
 import { CardSlice } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Page, useListPadding } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { space } from '@/theme/tokens';
 import { askAndUnblock } from './shields';
 import { useFriends } from './use-friends';
 
@@ -28,11 +30,14 @@ export function BlockedScreen(): ReactElement {
             data={blocked}
             keyExtractor={({ id }) => id}
             contentContainerStyle={padding}
+            ListFooterComponent={<Aside icon="info" text={t('friends.block.effect')} />}
+            ListFooterComponentStyle={{ marginTop: space.l }}
             renderItem={({ item: { id, displayName }, index }) => {
               const name = displayName ?? t('friends.block.stranger');
               return (
                 <CardSlice index={index} count={blocked.length}>
                   <ListRow
+                    icon="slash"
                     title={name}
                     trailing={
                       <Button

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { ListRow } from '@/components/list-row';
-import { RoundButton } from '@/components/round-button';
 import { Sheet } from '@/components/sheet';
 import { toast } from '@/components/toast';
+import { AskerRow } from './asker-row';
 import { PersonRow } from './person-row';
 import { askAndBlock } from './shields';
 import { acceptRequest, partFrom, useFriendChange, withdrawRequest } from './use-friend-change';
@@ -31,32 +31,19 @@ export function IncomingRow({ asker }: { asker: Named }): ReactElement {
     busy: accept.isPending,
     onPress: () => accept.mutate(asker.id),
   };
+  const declining = { busy: decline.isPending, onPress: () => decline.mutate(asker.id) };
   return (
     <>
-      <PersonRow
+      <AskerRow
         person={asker}
         onPress={() => setOpen(true)}
-        trailing={
-          <>
-            <Button small aria-label={t('friends.acceptName', { name })} {...accepting} />
-            <RoundButton
-              icon="x"
-              label={t('friends.declineName', { name })}
-              disabled={decline.isPending}
-              onPress={() => decline.mutate(asker.id)}
-            />
-          </>
-        }
+        yes={{ ...accepting, spoken: t('friends.acceptName', { name }) }}
+        no={{ ...declining, spoken: t('friends.declineName', { name }) }}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={name} subtitle={`@${asker.handle}`}>
         <AppText tone="secondary">{t('friends.askerSees')}</AppText>
         <Button {...accepting} />
-        <Button
-          kind="outlined"
-          label={t('friends.decline')}
-          busy={decline.isPending}
-          onPress={() => decline.mutate(asker.id)}
-        />
+        <Button kind="outlined" label={t('friends.decline')} {...declining} />
         <Button
           kind="text"
           destructive

@@ -37,7 +37,7 @@ export function FriendsScreen(): ReactElement {
     )
   );
   const nobody = searching ? (
-    <Notice icon="search" title={t('friends.noMatch')} />
+    <Notice icon="search" title={t('common.people.noMatch')} />
   ) : (
     <Notice icon="users" title={t('friends.none.title')} message={t('friends.none.message')} />
   );

@@ -16,7 +16,6 @@ export const friends = {
   },
   filter: 'Search your friends',
   stopFiltering: 'Close search',
-  noMatch: 'Nobody matches. Check the spelling.',
   none: {
     title: 'No friends yet',
     message: 'Add someone by their handle or send your link. No plans are shared until you both agree.',
@@ -68,6 +67,7 @@ export const friends = {
     list: 'Blocked people',
     none: 'You have not blocked anyone',
     noneMessage: 'You can block someone from their profile or their request.',
+    effect: 'They see none of your plans, their requests do not reach you, and they have not been told.',
     stranger: 'Someone you blocked',
     lift: 'Unblock',
     liftName: 'Unblock {{name}}',

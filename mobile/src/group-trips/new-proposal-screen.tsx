@@ -5,7 +5,6 @@ import { type ProposalInput, proposalInputSchema } from '@timeline/core/proposal
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { answer, api } from '@/api/client';
 import { errorMessage } from '@/api/errors';
 import { Button } from '@/components/button';
@@ -14,11 +13,11 @@ import { ChoiceInput } from '@/components/field';
 import { FormInput } from '@/components/form-input';
 import { FormPage } from '@/components/form-page';
 import { Input } from '@/components/input';
+import { InputPair } from '@/components/input-pair';
 import { PeoplePicker } from '@/components/people-picker';
 import { useFriends } from '@/friends/use-friends';
 import { leaveForm } from '@/navigation/leave-form';
 import { PlaceInput } from '@/places/place-input';
-import { space } from '@/theme/tokens';
 import { useToday } from '@/utils/use-today';
 import { useProposalChange } from './use-proposals';
 
@@ -74,13 +73,12 @@ export function NewProposalScreen(): ReactElement {
         onChange={setPlace}
         onClear={() => setPlace(null)}
       />
-      <View style={styles.pair}>
+      <InputPair>
         <DayInput
           label={t('groupTrips.form.earliest')}
           value={start.field.value || null}
           onChange={start.field.onChange}
           error={start.fieldState.error && t('groupTrips.form.earliestNeeded')}
-          style={styles.half}
         />
         <DayInput
           label={t('groupTrips.form.latest')}
@@ -91,9 +89,8 @@ export function NewProposalScreen(): ReactElement {
             end.fieldState.error &&
             (end.field.value ? end.fieldState.error.message : t('groupTrips.form.latestNeeded'))
           }
-          style={styles.half}
         />
-      </View>
+      </InputPair>
       <Input
         label={t('groupTrips.form.length')}
         inputMode="numeric"
@@ -126,8 +123,3 @@ export function NewProposalScreen(): ReactElement {
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
-  half: { flex: 1 },
-});

@@ -8,6 +8,7 @@ import { useProfile } from '@/auth/profile';
 import { Button } from '@/components/button';
 import type { CardSection } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
+import { dotted } from '@/utils/dotted';
 import { datesInWords } from './proposal-words';
 import type { groupTrips } from './strings';
 
@@ -52,7 +53,7 @@ function ProposalRow({ proposal, today }: { proposal: ProposalSummary; today: Da
   return (
     <ListRow
       title={proposal.title}
-      subtitle={`${datesInWords(t, proposal, today)}\n${proposal.place ? `${proposal.place.name} · ` : ''}${standing}`}
+      subtitle={`${datesInWords(t, proposal, today)}\n${dotted(proposal.place?.name, standing)}`}
       onPress={() => router.push(`/group-trips/${proposal.id}`)}
     />
   );

@@ -8,6 +8,6 @@ export const datesInWords = (t: TFunction, proposal: ProposalSummary, today: Day
   proposal.confirmed
     ? spanInWords(proposal.confirmed, today)
     : t('groupTrips.frame', {
-        length: t('groupTrips.days', { count: proposal.lengthDays }),
+        length: t('plans.days', { count: proposal.lengthDays }),
         window: spanInWords({ startDate: proposal.windowStart, endDate: proposal.windowEnd }, today),
       });

@@ -4,8 +4,6 @@ export const groupTrips = {
   none: 'Propose a trip, let each friend mark the days they cannot do, and see which dates suit everyone.',
   propose: 'Propose a trip',
   earlier: 'Past and declined trips',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   frame: '{{length}} within {{window}}',
   standing: {
     toMark: 'Mark the days you cannot do',

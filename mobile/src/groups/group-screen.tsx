@@ -15,6 +15,7 @@ import { Page } from '@/components/page';
 import { QueryView, Spinner } from '@/components/query-view';
 import { PersonRow } from '@/friends/person-row';
 import { useFriends } from '@/friends/use-friends';
+import { dotted } from '@/utils/dotted';
 import { shareLink } from '@/utils/share-link';
 import { GroupEndings } from './group-endings';
 import { MemberSheet } from './member-sheet';
@@ -66,15 +67,13 @@ function GroupDetails({ group, refetch }: { group: Group; refetch: () => Promise
   const hiddenIds = new Set(friendList?.hiddenIds);
   const blockedIds = new Set(friendList?.blocked.map((person) => person.id));
   const standingOf = (member: Group['members'][number]): string =>
-    [
+    dotted(
       member.id === profile.id && t('common.you'),
       member.admin && t('groups.page.admin'),
       blockedIds.has(member.id)
         ? t('groups.page.blocked')
         : hiddenIds.has(member.id) && t('groups.page.hidden'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   return (
     <>

@@ -11,6 +11,7 @@ import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { proposalSections } from '@/group-trips/proposal-sections';
 import { useProposals } from '@/group-trips/use-proposals';
+import { dotted } from '@/utils/dotted';
 import { useRefetchOnReturn } from '@/utils/use-refetch-on-return';
 import { useToday } from '@/utils/use-today';
 import { aboutGroup, useGroupChange, useGroups } from './use-groups';
@@ -60,11 +61,11 @@ export function GroupsScreen(): ReactElement {
 
 function GroupRow({ group: { id, name, members, requestCount } }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const requests = requestCount > 0 ? ` · ${t('groups.requestCount', { count: requestCount })}` : '';
+  const requests = requestCount > 0 && t('groups.requestCount', { count: requestCount });
   return (
     <ListRow
       title={name}
-      subtitle={t('groups.members', { count: members.length }) + requests}
+      subtitle={dotted(t('groups.members', { count: members.length }), requests)}
       mark={<Faces people={members} />}
       onPress={() => router.push(`/groups/${id}`)}
     />

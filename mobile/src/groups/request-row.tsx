@@ -2,10 +2,8 @@ import type { JoinRequestList } from '@timeline/core/groups/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { answer, api } from '@/api/client';
-import { Button } from '@/components/button';
-import { RoundButton } from '@/components/round-button';
 import { toast } from '@/components/toast';
-import { PersonRow } from '@/friends/person-row';
+import { AskerRow } from '@/friends/asker-row';
 import { useGroupChange } from './use-groups';
 
 interface Props {
@@ -22,25 +20,19 @@ export function RequestRow({ groupId, request: { id: requestId, user } }: Props)
   });
   const decline = useGroupChange(() => answer(api.POST('/groups/{id}/requests/{requestId}/decline', which)));
   return (
-    <PersonRow
+    <AskerRow
       person={user}
-      trailing={
-        <>
-          <Button
-            small
-            label={t('groups.page.approve')}
-            aria-label={t('groups.page.approveName', { name })}
-            busy={approve.isPending}
-            onPress={() => approve.mutate()}
-          />
-          <RoundButton
-            icon="x"
-            label={t('groups.page.declineName', { name })}
-            disabled={decline.isPending}
-            onPress={() => decline.mutate()}
-          />
-        </>
-      }
+      yes={{
+        label: t('groups.page.approve'),
+        spoken: t('groups.page.approveName', { name }),
+        busy: approve.isPending,
+        onPress: () => approve.mutate(),
+      }}
+      no={{
+        spoken: t('friends.declineName', { name }),
+        busy: decline.isPending,
+        onPress: () => decline.mutate(),
+      }}
     />
   );
 }

@@ -36,7 +36,6 @@ export const groups = {
     approve: 'Approve',
     approveName: 'Approve {{name}}',
     approved: '{{name}} has joined',
-    declineName: 'Decline {{name}}',
   },
   link: {
     row: 'Replace the link',

@@ -1,5 +1,4 @@
 export const navigation = {
-  appName: 'Friends Timeline',
   sections: 'Sections',
   timeline: 'Timeline',
   around: 'Around',

@@ -11,7 +11,7 @@ import { Tappable } from '@/components/tappable';
 import { useFriends } from '@/friends/use-friends';
 import { themed } from '@/theme/themed';
 import { corner, space } from '@/theme/tokens';
-import { TABS } from './tab-table';
+import { TAB_OF_PAGE, TABS } from './tab-table';
 
 /** The web's tabs: a bar along the bottom, or a rail down the side. */
 export function TabLinks({ rail }: { rail?: boolean }): ReactElement {
@@ -32,7 +32,7 @@ export function TabLinks({ rail }: { rail?: boolean }): ReactElement {
         </View>
       )}
       {TABS.map(({ href, label, icon }) => {
-        const current = href === section;
+        const current = href === (TAB_OF_PAGE[section] ?? section);
         const tone = current ? 'accent' : 'secondary';
         return (
           <Tappable

@@ -9,7 +9,7 @@ export const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && ![401, 429, 503].includes(error.status);
 
 /** A refused edit still hides the stored plan from whoever it was meant to. */
-export async function applyExclusions(change: Change): Promise<void> {
+async function applyExclusions(change: Change): Promise<void> {
   if (change.kind !== 'savePlan' || !change.exclusions) return;
   const options = { params: { path: { id: change.planId } }, body: change.exclusions };
   await unlessGone(answer(api.POST('/plans/{id}/exclusions', options)));

@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { queryClient } from '@/api/query-client';
-import { queryKeys } from '@/api/query-keys';
 import { useProfile } from '@/auth/profile';
-import { setAccount } from '@/auth/session';
 import { toast } from '@/components/toast';
+import { showEditedAccount } from '@/settings/use-profile-edit';
 import { PhotoChooser } from './photo-chooser';
 import { uploadPhoto } from './upload-photo';
 
@@ -13,10 +11,7 @@ export function PhotoEditor(): ReactElement {
   const profile = useProfile();
   const save = useMutation({
     mutationFn: uploadPhoto,
-    async onSuccess(account) {
-      await setAccount(account);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.timelines });
-    },
+    onSuccess: showEditedAccount,
     onError: toast.error,
   });
   return <PhotoChooser person={profile} busy={save.isPending} onChange={save.mutate} />;

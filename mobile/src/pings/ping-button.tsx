@@ -11,22 +11,24 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon, type IconName } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { RoundButton } from '@/components/round-button';
 import { Sheet } from '@/components/sheet';
 import { toast } from '@/components/toast';
+import { useIsCramped } from '@/theme/breakpoints';
 
 const ICONS: Record<PingPresetId, IconName> = { around: 'calendar', meet: 'coffee', welcome: 'home' };
 
 interface Props {
   friend: Pick<Person, 'id' | 'displayName'>;
-  /** The main action of a page: filled and full size. */
-  prominent?: boolean;
 }
 
 /** Opens the three presets; a tap on one sends it. */
-export function PingButton({ friend, prominent }: Props): ReactElement {
+export function PingButton({ friend }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const name = friend.displayName;
+  const label = t('pings.pingPerson', { name });
+  const cramped = useIsCramped();
   const ping = useMutation({
     mutationFn: (presetId: PingPresetId) =>
       answer(api.POST('/pings', { body: { toId: friend.id, presetId } })),
@@ -37,14 +39,19 @@ export function PingButton({ friend, prominent }: Props): ReactElement {
 
   return (
     <>
-      <Button
-        label={t('pings.ping')}
-        aria-label={t('pings.pingPerson', { name })}
-        busy={ping.isPending}
-        onPress={() => setOpen(true)}
-        {...(prominent ? { icon: 'send' } : { small: true, kind: 'outlined' })}
-      />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('pings.pingPerson', { name })}>
+      {cramped ? (
+        <RoundButton icon="send" label={label} disabled={ping.isPending} onPress={() => setOpen(true)} />
+      ) : (
+        <Button
+          small
+          kind="outlined"
+          label={t('pings.ping')}
+          aria-label={label}
+          busy={ping.isPending}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <Sheet open={open} onClose={() => setOpen(false)} title={label}>
         <Card rows>
           {pingPresetSchema.options.map((presetId) => (
             <ListRow

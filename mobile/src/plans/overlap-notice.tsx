@@ -1,4 +1,4 @@
-import { dayInWords } from '@timeline/core/day-words';
+import { dayInWords, spanInWords } from '@timeline/core/day-words';
 import { overlapFix, shorteningsFor, withShortenings } from '@timeline/core/plans/making-room';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { overlapRefusal, tripsInTheWay } from '@timeline/core/plans/trip-checks';
@@ -43,6 +43,12 @@ export function OverlapNotice({ own, trip, givingWay, onGivingWay, onMove }: Pro
               city: own.places[plan.placeId]!.name,
               day: dayInWords(day, today),
             })}
+            subtitle={t(
+              field === 'endDate' && plan.endDate! > trip.endDate
+                ? 'plans.overlap.wasAround'
+                : 'plans.overlap.was',
+              { dates: spanInWords(spanOf(plan), today) },
+            )}
             trailing={
               <Button
                 small

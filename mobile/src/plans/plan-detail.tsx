@@ -8,11 +8,12 @@ import { QueryView } from '@/components/query-view';
 import { RoundButton } from '@/components/round-button';
 import { Sheet } from '@/components/sheet';
 import { VenueList } from '@/tips/venue-list';
-import { OwnActions, PlanTooButton } from './detail/plan-actions';
+import { dotted } from '@/utils/dotted';
+import { DeleteButton, EditButton, PlanTooButton } from './detail/plan-actions';
 import { PlanCrossings } from './detail/plan-crossings';
 import { PlanFacts } from './detail/plan-facts';
 import { useShownPlan } from './detail/use-shown-plan';
-import { dotted, peopleInWords } from './words';
+import { peopleInWords } from './words';
 
 interface Props {
   planId: string;
@@ -41,7 +42,7 @@ function useParts({ planId, onClose }: Props): Parts {
     : t(`plans.detail.theirs.${plan.kind}`, { name: peopleInWords([shown.owner]) });
   const header = (
     <>
-      <PlanFacts shown={shown} />
+      <PlanFacts shown={shown} action={shown.mine && <DeleteButton shown={shown} onClose={onClose} />} />
       <PlanCrossings shown={shown} />
       {!shown.mine && <PlanTooButton shown={shown} />}
     </>
@@ -49,7 +50,7 @@ function useParts({ planId, onClose }: Props): Parts {
   return {
     title: place.name,
     subtitle: dotted(whose, place.country),
-    actions: shown.mine && <OwnActions shown={shown} onClose={onClose} />,
+    actions: shown.mine && <EditButton shown={shown} />,
     body: (
       <VenueList key={planId} place={place} days={shown.mine ? spanOf(plan) : undefined} header={header} />
     ),

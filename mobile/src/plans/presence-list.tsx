@@ -12,8 +12,8 @@ import { Card } from '@/components/card';
 import { i18n } from '@/i18n/i18n';
 import { PingButton } from '@/pings/ping-button';
 import { space } from '@/theme/tokens';
+import { dotted } from '@/utils/dotted';
 import { useToday } from '@/utils/use-today';
-import { dotted } from './words';
 
 const FIRST_FEW = 5;
 
@@ -58,7 +58,6 @@ export function PresenceList({ people, span, ping }: Props): ReactElement {
                 </AppText>
               </AppText>
               <AppText size="secondary" tone="secondary">
-                {level === 'country' && `${t('plans.company.elsewhere', { country: friendPlace.country })}\n`}
                 {daysInWords(presence, span, today)}
               </AppText>
             </View>

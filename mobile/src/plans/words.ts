@@ -2,6 +2,7 @@ import type { Person } from '@timeline/core/people/schemas';
 import { flightInWords } from '@timeline/core/plans/arrival';
 import type { NearMiss } from '@timeline/core/plans/company';
 import { i18n } from '@/i18n/i18n';
+import { dotted } from '@/utils/dotted';
 
 const MOST_NAMES = 3;
 
@@ -17,9 +18,6 @@ export function namesInWords(names: readonly string[]): string {
 
 export const peopleInWords = (people: readonly Person[]): string =>
   namesInWords(people.map(({ displayName }) => displayName.split(' ')[0]!));
-
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const arrivalInWords = (plan: { arrivalTime: string | null; flightNumber: string | null }): string =>
   dotted(

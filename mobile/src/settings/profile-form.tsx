@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileEditSchema } from '@timeline/core/people/profile-edit';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BirthdayInput } from '@/auth/birthday-input';
 import { useProfile } from '@/auth/profile';
@@ -20,8 +20,6 @@ export function ProfileForm(): ReactElement {
     resolver: zodResolver(profileEditSchema),
     defaultValues: { displayName, birthdayDay, birthdayMonth },
   });
-  const day = useController({ control, name: 'birthdayDay' });
-  const month = useController({ control, name: 'birthdayMonth' });
   const save = useProfileEdit();
   const onSuccess = (): void => {
     toast.done(t('settings.profile.saved'));
@@ -49,13 +47,7 @@ export function ProfileForm(): ReactElement {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <BirthdayInput
-        day={day.field.value}
-        month={month.field.value}
-        onChangeDay={day.field.onChange}
-        onChangeMonth={month.field.onChange}
-        error={(day.fieldState.error ?? month.fieldState.error)?.message}
-      />
+      <BirthdayInput control={control} />
     </FormPage>
   );
 }

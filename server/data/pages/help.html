@@ -30,8 +30,8 @@
           <strong>Chosen friends.</strong> Only the friends you pick, and your friends in the groups you pick.
         </li>
         <li>
-          <strong>Crossing only.</strong> A friend sees the city, and only for the days when they are in the
-          same country. Your alerts list everyone who has been shown it.
+          <strong>Only friends it crosses.</strong> A friend sees the city, and only for the days when they
+          are in the same country. Your alerts list everyone who has been shown it.
         </li>
       </ul>
       <p>

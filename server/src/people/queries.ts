@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/free-colours';
+import { FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/colour-pairs';
 import type { Person } from '@timeline/core/people/schemas';
 import { notFound } from '@timeline/core/refusal';
 import { eq } from 'drizzle-orm';

@@ -1,5 +1,4 @@
-import { colourPair } from '@timeline/core/people/colour-pairs';
-import { FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/free-colours';
+import { colourPair, FREE_COLOUR_PAIR_IDS } from '@timeline/core/people/colour-pairs';
 import { COLOURS_PRODUCT_ID, type Receipt } from '@timeline/core/purchases/schemas';
 import { badInput, conflict, Refusal } from '@timeline/core/refusal';
 import { and, eq, lt, lte, ne, not } from 'drizzle-orm';

@@ -37,21 +37,28 @@ async function askAndDelete(shown: MyPlan, onClose: () => void): Promise<void> {
   toast.done(i18n.t('plans.detail.deleted'));
 }
 
-export function OwnActions({ shown, onClose }: { shown: MyPlan; onClose: () => void }): ReactElement {
+export function EditButton({ shown }: { shown: MyPlan }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <RoundButton
-        icon="edit-2"
-        label={t('plans.detail.edit')}
-        onPress={() => router.push(`/plans/${shown.plan.id}/edit`)}
-      />
-      <RoundButton
-        icon="trash-2"
-        label={t('plans.detail.delete')}
-        onPress={() => void askAndDelete(shown, onClose).catch(toast.error)}
-      />
-    </>
+    <RoundButton
+      icon="edit-2"
+      label={t('plans.detail.edit')}
+      onPress={() => router.push(`/plans/${shown.plan.id}/edit`)}
+    />
+  );
+}
+
+export function DeleteButton({ shown, onClose }: { shown: MyPlan; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      small
+      destructive
+      kind="text"
+      label={t('common.delete')}
+      aria-label={t('plans.detail.delete')}
+      onPress={() => void askAndDelete(shown, onClose).catch(toast.error)}
+    />
   );
 }
 

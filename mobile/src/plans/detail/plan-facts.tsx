@@ -1,17 +1,24 @@
 import { spanInWords, spansInWords } from '@timeline/core/day-words';
 import type { Plan } from '@timeline/core/plans/schemas';
 import { spanLength, spanOf } from '@timeline/core/spans';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 import { Aside } from '@/components/aside';
+import { dotted } from '@/utils/dotted';
 import { useToday } from '@/utils/use-today';
 import { useSharingWords } from '../sharing/use-sharing-words';
-import { arrivalInWords, dotted } from '../words';
+import { arrivalInWords } from '../words';
 import type { MyPlan, TheirPlan } from './use-shown-plan';
 
-export function PlanFacts({ shown }: { shown: MyPlan | TheirPlan }): ReactElement {
+interface Props {
+  shown: MyPlan | TheirPlan;
+  /** A text button at the end of the owner's last line. */
+  action?: ReactNode;
+}
+
+export function PlanFacts({ shown, action }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { plan } = shown;
@@ -27,8 +34,15 @@ export function PlanFacts({ shown }: { shown: MyPlan | TheirPlan }): ReactElemen
       <Aside icon="calendar" tone="text" text={dates} />
       {!!arrival && <Aside icon="send" tone="text" text={arrival} />}
       {!!plan.note && <Aside icon="message-square" tone="text" text={plan.note} />}
-      {shown.mine && <Audience plan={shown.plan} />}
       {shown.mine && shown.pending && <Aside icon="clock" tone="accent" text={t('plans.detail.pending')} />}
+      {shown.mine && (
+        <View style={styles.last}>
+          <View style={styles.audience}>
+            <Audience plan={shown.plan} />
+          </View>
+          <View style={styles.action}>{action}</View>
+        </View>
+      )}
     </View>
   );
 }
@@ -41,4 +55,9 @@ function Audience({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: space.xs } });
+const styles = StyleSheet.create({
+  facts: { gap: space.xs },
+  last: { flexDirection: 'row', alignItems: 'flex-end' },
+  audience: { flex: 1 },
+  action: { marginVertical: -space.m, marginRight: -space.s },
+});

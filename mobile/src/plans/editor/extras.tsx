@@ -4,14 +4,14 @@ import type { Draft } from '@timeline/core/plans/draft';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, type UseFormTrigger, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { FormInput } from '@/components/form-input';
+import { InputPair } from '@/components/input-pair';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { TimeInput } from '@/components/time-input';
-import { space } from '@/theme/tokens';
-import { arrivalInWords, dotted } from '../words';
+import { dotted } from '@/utils/dotted';
+import { arrivalInWords } from '../words';
 
 const FIELDS = ['arrivalTime', 'flightNumber', 'note'] as const;
 
@@ -31,7 +31,7 @@ export function Extras({ control, trigger }: Props): ReactElement {
     <>
       <Summary control={control} onPress={() => setOpen(true)} />
       <Sheet open={open} onClose={() => setOpen(false)} title={t('plans.editor.extras')}>
-        <View style={styles.pair}>
+        <InputPair>
           <ArrivalTime control={control} />
           <FormInput
             control={control}
@@ -41,9 +41,8 @@ export function Extras({ control, trigger }: Props): ReactElement {
             autoCapitalize="characters"
             autoCorrect={false}
             autoComplete="off"
-            style={styles.half}
           />
-        </View>
+        </InputPair>
         <FormInput
           control={control}
           name="note"
@@ -87,9 +86,6 @@ function ArrivalTime({ control }: Pick<Props, 'control'>): ReactElement {
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}
-      style={styles.half}
     />
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.m }, half: { flex: 1 } });

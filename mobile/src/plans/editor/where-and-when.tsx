@@ -4,12 +4,11 @@ import { planKindSchema } from '@timeline/core/plans/schemas';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DayInput } from '@/components/day-input';
 import { Segmented } from '@/components/segmented';
 import { PlaceInput } from '@/places/place-input';
-import { space } from '@/theme/tokens';
 import { Aside } from '@/components/aside';
+import { InputPair } from '@/components/input-pair';
 
 export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactElement {
   const { t } = useTranslation();
@@ -44,13 +43,12 @@ export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactEle
         onChange={place.field.onChange}
         error={place.fieldState.error?.message}
       />
-      <View style={styles.pair}>
+      <InputPair>
         <DayInput
           label={t('plans.editor.firstDay')}
           value={startDate}
           onChange={moveStart}
           error={start.fieldState.error?.message}
-          style={styles.half}
         />
         <DayInput
           label={t('plans.editor.lastDay')}
@@ -60,11 +58,8 @@ export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactEle
           onChange={end.field.onChange}
           onClear={chapter ? () => end.field.onChange(null) : undefined}
           error={chapter ? undefined : end.fieldState.error?.message}
-          style={styles.half}
         />
-      </View>
+      </InputPair>
     </>
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.m }, half: { flex: 1 } });

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useReachable } from '@/api/reachability';
 import { Card } from '@/components/card';
 import { Chip, ChipRow } from '@/components/chip';
-import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { PeoplePicker } from '@/components/people-picker';
 import { Section } from '@/components/section';
 import { haptics } from '@/theme/motion';
 import { Aside } from '@/components/aside';
+import { Tick } from '@/components/tick';
 import { useAcquaintances } from '../use-acquaintances';
 import { useSharingWords } from './use-sharing-words';
 
@@ -59,7 +59,7 @@ export function AudiencePicker({ value, onChange, country, children }: AudienceP
             icon={ICONS[audience]}
             title={t(`plans.sharing.${audience}`)}
             subtitle={hints[audience]}
-            mark={<Icon size={22} {...(audience === value.audience ? CHOSEN : NOT_CHOSEN)} />}
+            mark={<Tick chosen={audience === value.audience} />}
             onPress={() => {
               haptics.choice();
               onChange({ ...value, audience });
@@ -132,6 +132,3 @@ export function AudiencePicker({ value, onChange, country, children }: AudienceP
     </>
   );
 }
-
-const CHOSEN = { name: 'check-circle', tone: 'accent' } as const;
-const NOT_CHOSEN = { name: 'circle', tone: 'secondary' } as const;

@@ -1,1 +1,0 @@
-export const FREE_COLOUR_PAIR_IDS = ['navy', 'pine', 'rust', 'violet'] as const;
