@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { befriend, expect, expectAccessible, savePlan, test as base } from './support/fixtures';
-import { tapFirstTrip } from './support/grid';
+import { expectIn, tapFirstTrip } from './support/grid';
 import {
   addTrip,
   button,
@@ -71,12 +71,14 @@ test('a trip added offline shows as pending, and syncs on reconnecting', async (
   await expect(page.getByText(/^Offline · synced \d\d:\d\d/)).toBeVisible();
   await addTrip(page, 'Lisbon', days(0, 4));
   await expect(ownRow(page)).toHaveAccessibleName(/Lisbon.*Pending/);
+  await expectIn(page.getByTestId('own-row'), 'trips').toMatchObject([{ dashed: true }]);
   await expectAccessible(page);
   expect(await plansOf(ana)).toEqual([]);
 
   await page.context().setOffline(false);
   await expect(ownRow(page)).not.toHaveAccessibleName(/Pending/);
   await expect(ownRow(page)).toHaveAccessibleName(/Lisbon/);
+  await expectIn(page.getByTestId('own-row'), 'trips').toMatchObject([{ dashed: false }]);
   await expect(page.getByText(/^Offline/)).toBeHidden();
   expect(await plansOf(ana)).toMatchObject([days(0, 4)]);
   expect(await crossingAlertsOf(ben)).toHaveLength(1);

@@ -1,7 +1,7 @@
-// The timeline with 0, 5 and 60 made-up friends, long names included: `npm run screenshot:timeline`.
+// The timeline with 0, 5 and 60 made-up friends, long names included, and the README's: `npm run screenshot:timeline`.
 import { addDays, dayOnDevice } from '@timeline/core/days';
 import { type Character, FRIENDS, YOU } from '../server/src/demo/cast';
-import { befriend, createPerson, savePlan } from '../server/src/testing/remote-people';
+import { befriend, createPerson, type RemotePerson, savePlan } from '../server/src/testing/remote-people';
 import { spawnTestServer } from '../server/src/testing/spawn-test-server';
 import { photograph } from './support/photograph';
 
@@ -14,11 +14,13 @@ const LONG: Character = {
     ['Villingen-Schwenningen', 20, 1],
   ],
 };
-const CAST = [
-  LONG,
-  ...FRIENDS,
-  ...FRIENDS.slice(-19).map((friend) => ({ ...friend, name: `${friend.name}-Lee` })),
-];
+/** Further friends, each with one character's first name and another's surname and plans. */
+const NAMESAKES = FRIENDS.slice(0, 19).map(({ name }, at) => {
+  const other = FRIENDS.at(-1 - at)!;
+  return { ...other, name: other.name.replace(/\S+/, name.split(' ')[0]) };
+});
+const CAST = [LONG, ...FRIENDS, ...NAMESAKES];
+const UNREAD_ALERTS = 2;
 
 const server = await spawnTestServer();
 const dayIn = (days: number) => addDays(dayOnDevice(new Date()), days);
@@ -31,22 +33,32 @@ async function join({ name, home, trips, move }: Character) {
   return person;
 }
 
+async function photographCircle(viewer: RemotePerson, name: string) {
+  // Alerts that are still to be announced would arrive as a toast.
+  await viewer.post('/notifications/announcements', {});
+  const { alerts } = await viewer.get('/notifications');
+  if (alerts.length > UNREAD_ALERTS)
+    await viewer.post('/notifications/read', { upTo: alerts[UNREAD_ALERTS].createdAt });
+  await photograph(server, viewer, ['/'], {
+    folder: `test-results/screens/${name}`,
+    deviceScaleFactor: 2,
+    prepare: (page) => page.getByTestId('own-row').waitFor(),
+  });
+}
+
 try {
   const viewer = await join(YOU);
-  let friends = 0;
+  const friends: RemotePerson[] = [];
   for (const count of [0, 5, 60]) {
-    for (; friends < count; friends++) await befriend(viewer, await join(CAST[friends]));
-    await photograph(server, viewer, ['/'], {
-      folder: `test-results/screens/${count}-friends`,
-      async prepare(page) {
-        await page.getByTestId('own-row').waitFor();
-        // The circle's alerts arrive as a toast over the header.
-        await page.waitForTimeout(1_000);
-        await page.reload();
-        await page.getByTestId('own-row').waitFor();
-      },
-    });
+    for (const character of CAST.slice(friends.length, count)) {
+      friends.push(await join(character));
+      await befriend(viewer, friends.at(-1)!);
+    }
+    await photographCircle(viewer, `${count}-friends`);
   }
+  const another = await join(YOU);
+  await befriend(another, ...friends.slice(1, 10));
+  await photographCircle(another, 'readme');
 } finally {
   await server.stop();
 }

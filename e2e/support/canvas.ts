@@ -1,22 +1,20 @@
 import type { BrowserContext, Page } from '@playwright/test';
+import uniqBy from 'lodash/uniqBy.js';
 
-export interface Call {
+interface Call {
   name: string;
-  args: (number | string)[];
+  args: number[];
   colour: string;
-  font?: string;
+  font: string;
+  shift: number;
 }
 
-export type WatchedCanvas = HTMLCanvasElement & { calls?: Call[] };
-
-/** Runs in the browser. Keeps on each canvas the calls that made its latest picture, which begins with a transform. */
+/** Runs in the browser. Keeps on the canvas the calls whose paint each pane holds. A pane begins with a `rect`. */
 function keepCalls() {
-  const pens = CanvasRenderingContext2D.prototype as unknown as Record<
-    string,
-    (...args: Call['args']) => void
-  >;
+  const pens = CanvasRenderingContext2D.prototype;
   const names = [
     'setTransform',
+    'rect',
     'translate',
     'roundRect',
     'fillRect',
@@ -26,15 +24,19 @@ function keepCalls() {
     'drawImage',
   ];
   for (const name of names) {
-    const real = pens[name]!;
-    pens[name] = function (this: { canvas: WatchedCanvas; fillStyle: string; font: string }, ...args) {
-      if (name === 'setTransform') this.canvas.calls = [];
-      this.canvas.calls?.push({
-        name,
-        args,
-        colour: this.fillStyle,
-        font: name === 'fillText' ? this.font : undefined,
-      });
+    const real = pens[name];
+    pens[name] = function (...args) {
+      const panes = (this.canvas.panes ??= {});
+      if (name === 'setTransform') this.keepsRows = false;
+      else if (args[0] === this.canvas) {
+        // Scrolling up or down copies the friends' rows to their new place.
+        this.keepsRows = true;
+        for (const call of [...panes['names true'], ...panes['days true']])
+          call.shift += args[6] - args[2] / devicePixelRatio;
+      } else if (name === 'rect') {
+        const key = `${args[0] === 0 ? 'names' : 'days'} ${args[1] > 0}`;
+        this.calls = panes[key] = this.keepsRows ? panes[key] : [];
+      } else this.calls?.push({ name, args, colour: this.fillStyle, font: this.font, shift: 0 });
       return real.apply(this, args);
     };
   }
@@ -58,36 +60,43 @@ export interface Painted {
 
 const AMBER = '#e2a72e';
 
-/** What the grid's canvas shows, read from the calls that painted it. */
-export async function paintedOn(page: Page): Promise<Painted[]> {
-  const { calls, corner } = await page
-    .getByTestId('grid-canvas')
-    .filter({ visible: true })
-    .evaluate((canvas: WatchedCanvas) => ({
-      calls: JSON.parse(JSON.stringify(canvas.calls ?? [])) as Call[],
-      corner: canvas.getBoundingClientRect().toJSON(),
-    }));
-  const at = ([x = 0, y = 0, width = 0, height = 0]: Call['args']) => ({
-    x: corner.x + +x,
-    y: corner.y + +y,
-    width: +width,
-    height: +height,
-  });
-  return calls.flatMap(({ name, args, colour, font = '' }, index): Painted | Painted[] => {
-    const [next, , third] = calls.slice(index + 1, index + 4);
+function paintedBy(calls: Call[], corner: { x: number; y: number }): Painted[] {
+  const painted = calls.flatMap(({ name, args, colour, font, shift }, index): Painted | Painted[] => {
+    const at = ([x, y, width = 0, height = 0]: number[]) => ({
+      x: corner.x + x,
+      y: corner.y + y + shift,
+      width,
+      height,
+    });
+    const [next, again, last] = calls.slice(index + 1, index + 4);
     if (name === 'fillRect') return { kind: 'rectangle', ...at(args), colour };
     if (name === 'drawImage') return { kind: 'photo', ...at(args.slice(5)), colour };
     if (name === 'fillText')
       return { kind: 'text', ...at(args.slice(1)), colour, text: String(args[0]), size: parseFloat(font) };
     if (name === 'translate')
-      return { kind: next?.colour === AMBER ? 'disc' : 'tile', ...at([...args, 20, 20]), colour };
-    if (name === 'roundRect' && next?.name === 'fill')
-      return {
-        kind: 'rounded',
-        ...at(args),
-        colour: next.colour,
-        dashed: third?.name === 'stroke' && third.args.length === 0,
-      };
-    return [];
+      return { kind: next.colour === AMBER ? 'disc' : 'tile', ...at([...args, 20, 20]), colour };
+    if (name !== 'roundRect' || next.name !== 'fill') return [];
+    return {
+      kind: 'rounded',
+      ...at(args),
+      colour: next.colour,
+      dashed: again?.name === 'roundRect' && last?.name === 'stroke',
+    };
   });
+  // A row that scrolls in is painted a slice at a time.
+  return uniqBy(painted, (each) => JSON.stringify(each));
+}
+
+/** What the grid's canvas shows among the friends or in the head, read from the calls that painted it. */
+export async function paintedOn(page: Page, amongFriends: boolean) {
+  const { panes, corner } = await page
+    .getByTestId('grid-canvas')
+    .filter({ visible: true })
+    .evaluate((canvas) =>
+      JSON.parse(JSON.stringify({ panes: canvas['panes'] ?? {}, corner: canvas.getBoundingClientRect() })),
+    );
+  const [names, days] = ['names', 'days'].map((side) =>
+    paintedBy(panes[`${side} ${amongFriends}`] ?? [], corner),
+  );
+  return { names, days };
 }

@@ -16,28 +16,25 @@ export const sentencesOf = (page: Page, name: string) => rowOf(page, name).getBy
 
 /** What is painted in a row, or on the ruler, and is at least partly in view. Poll it: painting follows the page. */
 export async function seenIn(row: Locator) {
-  const [painted, frame, names] = await Promise.all([
-    paintedOn(row.page()),
-    row.boundingBox(),
-    row.getByRole('button').boundingBox(),
-  ]);
-  const [edge, right] = [names!.x + names!.width, frame!.x + frame!.width];
-  const inRow = painted.filter(
-    ({ y, height }) => y + height / 2 > frame!.y && y + height / 2 < frame!.y + frame!.height,
+  const painted = await paintedOn(row.page(), (await row.getAttribute('data-testid')) === 'row');
+  const [frame, button] = [(await row.boundingBox())!, (await row.getByRole('button').boundingBox())!];
+  const inRow = ({ kind, y, height }: Painted) =>
+    kind !== 'rectangle' && y + height / 2 > frame.y && y + height / 2 < frame.y + frame.height;
+  const [names, days] = [painted.names.filter(inRow), painted.days.filter(inRow)];
+  const inView = days.filter(
+    ({ x, width }) => x + width >= button.x + button.width && x < frame.x + frame.width,
   );
-  const days = inRow.filter(({ x, width }) => x + width >= edge && x < right);
   const bars = (height: number) =>
-    days.filter((bar) => bar.kind === 'rounded' && bar.height === height && bar.width > 3);
+    inView.filter((bar) => bar.kind === 'rounded' && bar.height === height && bar.width > 3);
   const texts = (things: Painted[]) => things.flatMap(({ text }) => text ?? []);
-  // A name is painted last, after the initial or photo at the row's left edge.
-  const face = inRow.findLastIndex(({ x }) => x > names!.x && x < names!.x + 34);
   return {
-    all: inRow,
-    name: texts(inRow.slice(face + 1)),
-    labels: texts(days),
+    all: [...names, ...days],
+    /** Without the initial or photo that comes first. */
+    name: texts(names.slice(1)),
+    labels: texts(inView),
     trips: bars(30),
     homes: bars(24),
-    badges: days.flatMap(({ kind }) => ({ disc: 'city', tile: 'country' })[kind] ?? []),
+    badges: inView.flatMap(({ kind }) => ({ disc: 'city', tile: 'country' })[kind] ?? []),
   };
 }
 
@@ -51,7 +48,7 @@ export const expectIn = (row: Locator, part: keyof Seen) =>
 export async function stripeOn(page: Page, test: (stripe: Painted) => boolean) {
   let found: Painted | undefined;
   const look = async () =>
-    (found = (await paintedOn(page)).find((each) => each.kind === 'rectangle' && test(each)));
+    (found = (await paintedOn(page, false)).days.find((each) => each.kind === 'rectangle' && test(each)));
   await expect.poll(look).toBeDefined();
   return found!;
 }

@@ -16,14 +16,14 @@ export async function photograph(
   server: { url: string },
   person: { token: string } | null,
   routes: string[],
-  { folder = 'test-results/screens', prepare = async (_page: Page) => {} } = {},
+  { folder = 'test-results/screens', deviceScaleFactor = 1, prepare = async (_page: Page) => {} } = {},
 ) {
   const browser = await chromium.launch(launchOptions());
   const problems: string[] = [];
   try {
     for (const route of routes) {
       for (const [view, options] of Object.entries(VIEWS)) {
-        const context = await browser.newContext({ ...options, locale: 'en-GB' });
+        const context = await browser.newContext({ ...options, deviceScaleFactor, locale: 'en-GB' });
         await collectProblems(context, problems);
         const page = await openApp(context, new URL(route, server.url), person);
         await prepare(page);

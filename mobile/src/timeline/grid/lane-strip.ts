@@ -12,8 +12,8 @@ import { heldAtLeft, heldAtRight, type Look, type Shape, type Strip } from './sh
 import { plansAt } from './taps';
 
 const FADED = 0.3;
-/** A label or badge with less room to slide than this is left where it is. */
-const WORTH_HOLDING = { label: 12, badge: 2 * BADGE_SIZE };
+/** A badge with less room to slide than this is left where it is. */
+const WORTH_HOLDING = 2 * BADGE_SIZE;
 
 export interface LaneLook extends Look {
   selectedPlanId?: string;
@@ -76,10 +76,7 @@ function pieceShapes(
       size: typeScale.grid.fontSize * scale.textScale,
       weight: solid || piece.moved ? 'strong' : 'medium',
       colour: label.beside ? colours.text : filled ? shades.solidLabel : shades.tintLabel,
-      hold:
-        label.width - piece.textWidth > WORTH_HOLDING.label
-          ? heldAtLeft(scale, label, piece.textWidth)
-          : undefined,
+      hold: heldAtLeft(scale, label),
     });
   return shapes;
 }
@@ -104,7 +101,7 @@ function badgeShape(badge: Badge, { scale, scheme }: Look): Shape {
     ...badgeEmblem(level, friendIds.size, COLOURS[scheme]),
     left,
     top: barFrame(scale, solid).top - (solid ? 13 : 14),
-    hold: left - from > WORTH_HOLDING.badge ? heldAtRight(scale, badge, from) : undefined,
+    hold: left - from > WORTH_HOLDING ? heldAtRight(scale, badge, from) : undefined,
   };
 }
 

@@ -7,7 +7,6 @@ import { COLOURS, typeScale } from '@/theme/tokens';
 import { eachDay, monthsIn, oneDay } from './calendar';
 import { dayAt, daysIn, rightOf, type Scale, type Stretch, stretchOf } from './scale';
 import { type Caption, type Frame, heldAtLeft, type Look, type Shape, type Strip } from './shapes';
-import { textWidth } from './text-width';
 
 const MONDAY = 1;
 const NUMBER_WIDTH = 20;
@@ -77,7 +76,7 @@ export function rulerStrip({ scale, scheme, today }: Look, onDay: (day?: Day) =>
     const { left, width } = stretchOf(scale, days);
     const room = { left: left + 6, width: width - 10, top: 6, height: line };
     const size = typeScale.secondary.fontSize * textScale;
-    const hold = heldAtLeft(scale, room, (textWidth(text) * size) / typeScale.grid.fontSize);
+    const hold = heldAtLeft(scale, room);
     return { kind: 'caption', ...room, text, size, hold, weight: 'strong', colour: colours.text };
   };
   const tick = ({ text, days }: Label): Caption => ({

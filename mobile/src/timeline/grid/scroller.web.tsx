@@ -5,6 +5,7 @@ import {
   type KeyboardEvent,
   type MouseEvent,
   type ReactElement,
+  useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -47,8 +48,12 @@ export function Scroller({ ref, scene, drag, onSideways }: ScrollerProps): React
     Math.min(Math.floor(restingTop / rowHeight), lanes.length - rowsInView) - SPARE_ROWS,
   );
 
+  const followScroll = useEffectEvent(() => {
+    restAt(element.current!.scrollTop);
+    onSideways(element.current!.scrollLeft);
+  });
   useLayoutEffect(() => {
-    painter.current = startPainter(canvas.current!, element.current!);
+    painter.current = startPainter(canvas.current!, element.current!, () => followScroll());
     return painter.current.stop;
   }, []);
   useLayoutEffect(() => painter.current!.show(scene), [scene]);
@@ -65,11 +70,6 @@ export function Scroller({ ref, scene, drag, onSideways }: ScrollerProps): React
     scrollSideways: (left, animated) =>
       element.current!.scrollTo({ left, behavior: animated ? 'smooth' : 'instant' }),
   }));
-
-  const followScroll = (): void => {
-    restAt(element.current!.scrollTop);
-    onSideways(element.current!.scrollLeft);
-  };
 
   const moveByKey = (event: KeyboardEvent): void => {
     if (event.altKey || event.ctrlKey || event.metaKey) return;
@@ -123,7 +123,6 @@ export function Scroller({ ref, scene, drag, onSideways }: ScrollerProps): React
         role="group"
         aria-label={t('timeline.grid')}
         data-testid="grid"
-        onScroll={followScroll}
         onKeyDown={moveByKey}
         style={{ ...styles.scroller, ...variables }}
       >

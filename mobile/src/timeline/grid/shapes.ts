@@ -100,11 +100,12 @@ export const PRESSED = 'rgba(128, 136, 148, 0.12)';
 /** How far from the edge of the view a held shape stops. */
 const HELD_INSET = 6;
 
-/** Keeps a label clear of the names, for as long as its room lasts. */
-export const heldAtLeft = (scale: Scale, room: Stretch, ownWidth: number): Hold | undefined =>
-  room.width > ownWidth
-    ? { offset: room.left - scale.nameWidth - HELD_INSET, least: 0, most: room.width - ownWidth }
-    : undefined;
+/** Keeps a label's first letters clear of the names. Its end is cut as its room runs out. */
+export const heldAtLeft = (scale: Scale, room: Stretch): Hold => ({
+  offset: room.left - scale.nameWidth - HELD_INSET,
+  least: 0,
+  most: room.width,
+});
 
 /** Keeps a shape within the right edge of the view, going left as far as `from`. */
 export const heldAtRight = (scale: Scale, { left, width }: Stretch, from: number): Hold => ({

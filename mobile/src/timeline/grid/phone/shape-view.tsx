@@ -90,10 +90,15 @@ export const ShapeView = memo(function ShapeView({ shape, sliding }: { shape: Sh
     outputRange: [hold.least, hold.most],
     extrapolate: 'clamp',
   });
-  return <Animated.View style={[frame, { transform: [{ translateX }] }]}>{content}</Animated.View>;
+  return (
+    <View style={[frame, shape.kind === 'caption' && styles.cutting]}>
+      <Animated.View style={{ transform: [{ translateX }] }}>{content}</Animated.View>
+    </View>
+  );
 }, isEqual);
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute', justifyContent: 'center' },
+  cutting: { overflow: 'hidden' },
   dashed: { borderWidth: DASH.width, borderStyle: 'dashed' },
 });

@@ -3,38 +3,48 @@ import { typeface } from '@/theme/tokens';
 import type { Caption } from '../shapes';
 
 export interface Line {
-  font: string;
-  /** Cut to fit. */
   text: string;
   width: number;
-  /** From the top of its frame. */
+  /** From the middle of its frame. */
   baseline: number;
 }
 
-let lines = new WeakMap<Caption, Line>();
+/** Fewer letters than this before an ellipsis say nothing. */
+const FEWEST_LETTERS = 2;
+
+/** By font and text: the line in full, and then its cut forms, each a letter shorter. */
+const measured = new Map<string, Map<string, Line[]>>();
 
 /** Measurements made before a font arrived were of its stand-in. */
-export const forgetLines = (): void => void (lines = new WeakMap());
+export const forgetLines = (): void => measured.clear();
 
-function measure(pen: CanvasRenderingContext2D, caption: Caption): Line {
-  const font = `${caption.size}px ${typeface[caption.weight]}, system-ui, sans-serif`;
-  pen.font = font;
-  let { text } = caption;
-  let metrics = pen.measureText(text);
-  if (metrics.width > caption.width && !caption.centred) {
-    const letters = [...splitGraphemes(text)];
-    // Starts from a guess a little too long, since each try shapes the text anew.
-    let count = Math.ceil((letters.length * caption.width) / metrics.width) + 1;
-    while (metrics.width > caption.width && --count > 0) {
-      text = `${letters.slice(0, count).join('').trimEnd()}…`;
-      metrics = pen.measureText(text);
-    }
-  }
-  const { width, fontBoundingBoxAscent: ascent, fontBoundingBoxDescent: descent } = metrics;
-  return { font, text, width, baseline: (caption.height + ascent - descent) / 2 };
+const fonts = new Map<Caption['weight'], Record<number, string>>();
+
+export function fontOf({ size, weight }: Caption): string {
+  if (!fonts.has(weight)) fonts.set(weight, {});
+  return (fonts.get(weight)![size] ??= `${size}px ${typeface[weight]}, system-ui, sans-serif`);
 }
 
-export function lineOf(pen: CanvasRenderingContext2D, caption: Caption): Line {
-  if (!lines.has(caption)) lines.set(caption, measure(pen, caption));
-  return lines.get(caption)!;
+function measure(pen: CanvasRenderingContext2D, text: string): Line {
+  const { width, fontBoundingBoxAscent, fontBoundingBoxDescent } = pen.measureText(text);
+  return { text, width, baseline: (fontBoundingBoxAscent - fontBoundingBoxDescent) / 2 };
+}
+
+/** As much of the text as fits the room, if any does. The pen must hold this font. */
+export function lineOf(
+  pen: CanvasRenderingContext2D,
+  font: string,
+  text: string,
+  room = Infinity,
+): Line | undefined {
+  if (!measured.has(font)) measured.set(font, new Map());
+  const inFont = measured.get(font)!;
+  if (!inFont.has(text)) inFont.set(text, [measure(pen, text)]);
+  const lines = inFont.get(text)!;
+  if (lines[0]!.width > room && lines.length === 1) {
+    const letters = [...splitGraphemes(text)];
+    while (letters.pop() && letters.length >= FEWEST_LETTERS)
+      lines.push(measure(pen, `${letters.join('').trimEnd()}…`));
+  }
+  return lines.find(({ width }) => width <= room);
 }

@@ -3,19 +3,28 @@ import { photoSource } from '@/api/photo-source';
 import { initialOf, initialSize } from '@/components/avatar';
 import type { Scheme } from '@/theme/tokens';
 import { type Box, type Caption, DASH, type Emblem, type Portrait, RING_WIDTH, type Shape } from '../shapes';
-import { lineOf } from './lettering';
+import { fontOf, lineOf } from './lettering';
 
 export interface Easel {
   pen: CanvasRenderingContext2D;
   scheme: Scheme;
-  /** Rounds to the screen's own pixels, which keeps text sharp. */
-  snap: (points: number) => number;
+  /** The pen's present font. Setting or reading one is slow. */
+  font?: string;
+  /** Pixels to a point. */
+  density: number;
   /** The photo at this address, once it has loaded. */
   photo: (uri: string) => HTMLImageElement | undefined;
 }
 
+const SQUEEZE = 5;
+/** Rooms are worked out from estimated widths, so text may run over by this much. */
+const LEEWAY = 1;
+
+/** Rounds to the screen's own pixels, which keeps text sharp. */
+export const snapped = (points: number, density: number): number => Math.round(points * density) / density;
+
 function paintBox({ pen }: Easel, box: Box, x: number, y: number): void {
-  const { width, height, radius = 0, ring, dashes } = box;
+  const { width, height, radius = 0, opacity = 1, ring, dashes } = box;
   const outline = (grown: number): void => {
     pen.beginPath();
     pen.roundRect(x - grown, y - grown, width + 2 * grown, height + 2 * grown, Math.max(radius + grown, 0));
@@ -25,7 +34,7 @@ function paintBox({ pen }: Easel, box: Box, x: number, y: number): void {
     pen.fillStyle = colour;
     pen.fill();
   };
-  pen.globalAlpha = box.opacity ?? 1;
+  if (opacity < 1) pen.globalAlpha = opacity;
   if (ring) {
     fill(ring[1], 2 * RING_WIDTH);
     fill(ring[0], RING_WIDTH);
@@ -38,19 +47,23 @@ function paintBox({ pen }: Easel, box: Box, x: number, y: number): void {
     pen.stroke();
     pen.setLineDash([]);
   }
-  pen.globalAlpha = 1;
+  if (opacity < 1) pen.globalAlpha = 1;
 }
 
-function paintCaption({ pen, snap }: Easel, caption: Caption, x: number, y: number, slid = 0): void {
-  const { font, text, width, baseline } = lineOf(pen, caption);
-  const spare = caption.width - width;
-  pen.font = font;
+function paintCaption(easel: Easel, caption: Caption, x: number, y: number, slid = 0): void {
+  const { pen, density } = easel;
+  const font = fontOf(caption);
+  if (easel.font !== font) pen.font = easel.font = font;
+  const spare = caption.width - lineOf(pen, font, caption.text)!.width;
+  // A held label goes closer to the names before it gives up any letters.
+  const inset = caption.centred ? spare / 2 : Math.min(slid, Math.max(spare, slid - SQUEEZE, 0));
+  const line = lineOf(pen, font, caption.text, caption.centred ? Infinity : caption.width - inset + LEEWAY);
+  if (!line) return;
   pen.fillStyle = caption.colour;
-  // The hold was worked out from an estimate of the width, and here the true one is known.
   pen.fillText(
-    text,
-    snap(x + (caption.centred ? spare / 2 : Math.min(slid, Math.max(spare, 0)))),
-    snap(y + baseline),
+    line.text,
+    snapped(x + inset, density),
+    snapped(y + caption.height / 2 + line.baseline, density),
   );
 }
 
@@ -75,8 +88,6 @@ function paintEmblem(easel: Easel, { paths, caption }: Emblem, x: number, y: num
   if (caption) paintCaption(easel, caption, x + caption.left, y + caption.top);
 }
 
-const initials = new WeakMap<Portrait, Caption>();
-
 function paintPortrait(easel: Easel, portrait: Portrait, x: number, y: number): void {
   const { pen, scheme } = easel;
   const { person, width: size } = portrait;
@@ -95,11 +106,8 @@ function paintPortrait(easel: Easel, portrait: Portrait, x: number, y: number): 
   const { solid, solidLabel: colour } = colourPair(person.colourPairId)[scheme];
   pen.fillStyle = solid;
   pen.fill();
-  if (!initials.has(portrait)) {
-    const letter = { text: initialOf(person), size: initialSize(size), colour };
-    initials.set(portrait, { ...portrait, ...letter, kind: 'caption', weight: 'strong', centred: true });
-  }
-  paintCaption(easel, initials.get(portrait)!, x, y);
+  const letter = { text: initialOf(person), size: initialSize(size), colour };
+  paintCaption(easel, { ...portrait, ...letter, kind: 'caption', weight: 'strong', centred: true }, x, y);
 }
 
 /** Paints a shape of the row that begins at `rowTop`, with the days scrolled by `offset`. */
