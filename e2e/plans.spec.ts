@@ -159,6 +159,7 @@ test('a friend’s plan offers to plan a trip there too', async ({ person, visit
     { placeId: await placeIdOf(ana, 'Lisbon'), ...days(0, 4), note: null },
   ]);
   await expect(button(page, 'Ping Ben')).toBeVisible();
+  await expect(button(page, 'Plan a trip there too')).toBeHidden();
 });
 
 for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu', 'Europe/Berlin']) {

@@ -87,6 +87,8 @@ const useLook = themed((colours) => ({
     maxHeight: '100%',
     paddingTop: space.s,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colours.line,
     borderRadius: corner.sheet,
     backgroundColor: colours.page,
     boxShadow: colours.float,

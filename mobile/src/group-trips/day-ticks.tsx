@@ -53,14 +53,10 @@ export function DayTicks({ days, ticked, onToggle }: Props): ReactElement[] {
               style={[styles.column, styles.target]}
             >
               <View style={[styles.day, struck && styles.struck]}>
-                <AppText
-                  weight="medium"
-                  tone={struck ? 'accentLabel' : 'text'}
-                  maxFontSizeMultiplier={1.5}
-                  style={struck && styles.line}
-                >
+                <AppText weight="medium" tone={struck ? 'accentLabel' : 'text'} maxFontSizeMultiplier={1.5}>
                   {Number(day.slice(8))}
                 </AppText>
+                {struck && <View style={styles.line} />}
               </View>
             </Tappable>
           );
@@ -84,6 +80,13 @@ const useLook = themed((colours) => ({
     borderRadius: corner.input,
     backgroundColor: colours.quiet,
   },
-  struck: { backgroundColor: colours.accent },
-  line: { textDecorationLine: 'line-through' },
+  // Grey and crossed out: in the accent colour it would read as a day that suits.
+  struck: { backgroundColor: colours.secondary },
+  line: {
+    position: 'absolute',
+    width: 32,
+    height: 1.5,
+    backgroundColor: colours.accentLabel,
+    transform: [{ rotate: '-35deg' }],
+  },
 }));

@@ -1,6 +1,7 @@
 import { addDays } from '@timeline/core/days';
 import { chapterOn } from '@timeline/core/plans/chapters';
 import { withPlanDeleted } from '@timeline/core/plans/save';
+import { tripsInTheWay } from '@timeline/core/plans/trip-checks';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { toast } from '@/components/toast';
 import { i18n } from '@/i18n/i18n';
 import { queueEdit } from '@/offline/edits';
 import { useToday } from '@/utils/use-today';
+import { useOwnPlans } from '../use-own-plans';
 import type { MyPlan, TheirPlan } from './use-shown-plan';
 
 function consequenceOfDeleting({ plan, own }: MyPlan): string {
@@ -62,13 +64,19 @@ export function DeleteButton({ shown, onClose }: { shown: MyPlan; onClose: () =>
   );
 }
 
-/** Opens the editor on a friend's city, and on what is left of their days unless they live there. */
-export function PlanTooButton({ shown: { plan, place } }: { shown: TheirPlan }): ReactElement {
+/** Opens the editor on a friend's city, and on what is left of their days unless they live there. Nothing once the user is going. */
+export function PlanTooButton({ shown: { plan, place } }: { shown: TheirPlan }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const { kind, startDate, endDate } = plan;
   const dates = kind !== 'chapter' &&
     endDate! >= today && { startDate: startDate > today ? startDate : today, endDate };
+  const own = useOwnPlans().data;
+  const going =
+    dates &&
+    own &&
+    tripsInTheWay(own.plans, { id: '', ...dates }).some(({ placeId }) => placeId === place.id);
+  if (going) return null;
   return (
     <Button
       icon="plus"
