@@ -67,7 +67,9 @@ function stopOnSignal(app: FastifyInstance, store: Store): void {
 
 /** Serves the API and the web app from an open store until the process is told to stop. */
 export async function runServer(settings: Settings, store: Store): Promise<void> {
-  const app = buildApp(await createServices(settings, store), async (root) =>
+  const services = await createServices(settings, store);
+  services.gazetteer.prepare();
+  const app = buildApp(services, async (root) =>
     addSecurityHeaders(root, { overTls: settings.publicUrl?.startsWith('https:') ?? false }),
   );
   app.register(serveWebApp, { root: serverFile('../mobile/dist') });

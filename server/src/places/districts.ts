@@ -6,6 +6,7 @@ const SECTION = 'X';
 const SEAT = /^(?:C|A|A2)$/;
 /** How far past its reach a city's own sections may lie. */
 const OUTSKIRTS = 1.6;
+const WIDEST_REACH_DEGREES = 1;
 
 /** The level of administrative code that names a municipality, where the data has one. */
 const MUNICIPALITY_LEVELS: Record<string, number> = {
@@ -41,8 +42,10 @@ const regionOf = ({ admin }: Settlement): string => `${admin[0]}.${admin[1]}`;
 
 /** Distance alone would merge Bonn into Köln, so the data must also say that the place is part of something. */
 function isDistrictOf(place: Settlement, city: Settlement): boolean {
+  if (place.population >= city.population || Math.abs(place.lat - city.lat) > WIDEST_REACH_DEGREES)
+    return false;
   const reaches = kmBetween(place, city) / reachKm(city);
-  if (place.population >= city.population || reaches > OUTSKIRTS) return false;
+  if (reaches > OUTSKIRTS) return false;
   const agreeAt = (level: number): boolean | undefined =>
     place.admin[level] && city.admin[level] ? place.admin[level] === city.admin[level] : undefined;
   // "Lyon 03", "Praha 5"
@@ -88,8 +91,14 @@ export function cityFinder(settlements: Settlements): (place: Settlement) => Set
       .sort((a, b) => share(a) - share(b))[0];
   }
 
+  /** One more than each city's row, so that zero means not yet known. */
+  const cityRows = new Uint32Array(settlements.weights.length);
   return function cityOf(place): Settlement {
-    const parent = parentOf(place);
-    return parent && parent.row !== place.row ? cityOf(parent) : place;
+    if (cityRows[place.row] === 0) {
+      const parent = parentOf(place);
+      cityRows[place.row] = 1 + (parent && parent.row !== place.row ? cityOf(parent) : place).row;
+    }
+    const row = cityRows[place.row]! - 1;
+    return row === place.row ? place : settlements.at(row);
   };
 }

@@ -33,6 +33,18 @@ test.each(['Köln', 'Koeln', 'koln', ' KÖLN ', 'Ko\u0308ln', 'Cologne', 'Кёл
   },
 );
 
+test.each([
+  ['barcle', 'Barcelona'],
+  ['Xurich', 'Zürich'],
+  ['ondon', 'London'],
+  ['W Palm Beach', 'West Palm Beach'],
+  ['Madeira island', 'Funchal'],
+  ['とうきょう', 'Tokyo'],
+  ['Abisko', 'Kiruna'],
+])('%j finds %s', (query, name) => {
+  expect(search(query)[0].name).toBe(name);
+});
+
 test('a district answers with its city, by id and by name, and search says which district it was', () => {
   expect(find(BROOKLYN).id).toBe(CITY.newYork);
   expect(search('Brooklyn')[0]).toMatchObject({ id: CITY.newYork, matched: 'Brooklyn' });

@@ -6,6 +6,8 @@ import type { Settlement } from './settlements';
 
 /** Every answer is a city: a district's name or id gives the city that it is part of. */
 export interface Gazetteer {
+  /** Reads the names now, which takes a moment that the first search would otherwise pay. */
+  prepare(): void;
   find(id: string): Place | undefined;
   /** Best first. */
   search(query: string): PlaceResult[];
@@ -52,6 +54,7 @@ function createGazetteer(): Gazetteer {
   }
 
   return {
+    prepare: () => void search('Lisbon, Portugal'),
     find(id) {
       const known = found.get(id);
       if (known || !GEONAMES_ID.test(id)) return known;

@@ -29,6 +29,7 @@ const LONG_FORMS = new Map(
     sta: 'santa',
     pto: 'puerto',
     cd: 'ciudad',
+    koh: 'ko',
   }),
 );
 const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };

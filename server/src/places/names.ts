@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import { keysOf, NameKind } from './name-keys';
 import type { Settlements } from './settlements';
 import { TextTable } from './text-table';
@@ -19,6 +20,8 @@ export interface Names {
   /** The best few among the names that start so. */
   startingWith(prefix: string, count: number): Hit[];
   nearSpellings: TypoFinder;
+  /** The starts of great cities' names that a mistyped start may stand for. */
+  nearStarts: TypoFinder;
 }
 
 const KIND_PENALTIES: Record<NameKind, number> = {
@@ -37,6 +40,8 @@ const UNFINISHED_ALTERNATE_PENALTY = 0.9;
 const BEST_UNLISTED_SCORE = 3.7;
 const SIZEABLE_TOWN_WEIGHT = 5;
 const LEAST_WEIGHT_FOR_TYPOS = 4;
+const LEAST_WEIGHT_FOR_TYPOS_IN_STARTS = 5.8;
+const SHORTEST_FORGIVEN_START = 5;
 const LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES = 5.6;
 
 export const raisedBy = (points: number, hits: Hit[]): Hit[] =>
@@ -48,7 +53,7 @@ export const bestFirst = <Scored extends { score: number }>(items: Scored[]): Sc
 /** The score that about `count` of these reach. A short prefix has too many to sort, so they are counted by tenths. */
 function leastOfBest(scores: Float32Array, count: number): number {
   const tenths = new Uint32Array(100);
-  for (const score of scores) tenths[Math.floor(score * 10)]!++;
+  for (let at = 0; at < scores.length; at++) tenths[Math.floor(scores[at]! * 10)]!++;
   let tenth = tenths.length;
   for (let seen = 0; tenth > 1 && seen < count;) seen += tenths[--tenth]!;
   return tenth / 10;
@@ -91,10 +96,11 @@ export function readNames({ weights, corrections }: Settlements): Names {
     const score = Math.min(scoreOf(row, NameKind.alternate), 4.6 + weights[row]! / 10);
     for (const part of covers) file(part, { row, kind: NameKind.alternate, score, covers: part });
   }
-  const curatedKeys = [...curated.keys()];
+  const curatedKeys = groupBy([...curated.keys()], (key) => key[0]);
 
   const unfinishedScores = new Float32Array(table.rowCount);
-  const forgivingKeys = [...curatedKeys];
+  const forgivingKeys = [...curated.keys()];
+  const forgivingStarts: string[] = [];
   for (let line = 0; line < table.rowCount; line++) {
     const row = rows[line]!;
     const kind = kinds[line] as NameKind;
@@ -103,7 +109,11 @@ export function readNames({ weights, corrections }: Settlements): Names {
     unfinishedScores[line] = scoreOf(row, kind) - (isOwn ? 0 : UNFINISHED_ALTERNATE_PENALTY);
     if (kind > NameKind.alternate) continue;
     if (weights[row]! >= (isOwn ? LEAST_WEIGHT_FOR_TYPOS : LEAST_WEIGHT_FOR_TYPOS_IN_ALTERNATES)) {
-      forgivingKeys.push(table.cells(line)[0]!);
+      const key = table.cells(line)[0]!;
+      forgivingKeys.push(key);
+      if (kind === NameKind.own && weights[row]! >= LEAST_WEIGHT_FOR_TYPOS_IN_STARTS)
+        for (let end = SHORTEST_FORGIVEN_START; end < key.length; end++)
+          forgivingStarts.push(key.slice(0, end));
     }
   }
 
@@ -117,7 +127,7 @@ export function readNames({ weights, corrections }: Settlements): Names {
     startingWith(prefix, count) {
       const { from, to } = table.rowsStartingWith(prefix);
       const least = leastOfBest(unfinishedScores.subarray(from, to), count);
-      const hits = curatedKeys
+      const hits = (curatedKeys[prefix.charAt(0)] ?? [])
         .filter((key) => key.startsWith(prefix))
         .flatMap((key) => curated.get(key) ?? [])
         .map((found) => ({
@@ -131,5 +141,6 @@ export function readNames({ weights, corrections }: Settlements): Names {
     },
 
     nearSpellings: typoFinder(forgivingKeys),
+    nearStarts: typoFinder(forgivingStarts),
   };
 }

@@ -1,9 +1,10 @@
 import anyAscii from 'any-ascii';
-import { isCountry, isCounty } from './areas';
+import { type Area, isCountry, isCounty } from './areas';
 import type { Atlas } from './atlas';
 import { kmBetween } from './distance';
 import { keyOf, keysOfWords, NameKind, withDigraphs, withoutCitySuffix, wordsOf } from './name-keys';
 import { bestFirst, type Hit, raisedBy } from './names';
+import { inLatinLetters, withInitialSpelledOut, withoutDescription } from './rewordings';
 import type { Settlement } from './settlements';
 
 const LONGEST_NAME_WORDS = 8;
@@ -11,8 +12,10 @@ const LONGEST_QUALIFIER_WORDS = 6;
 const UNFINISHED_COUNT = 30;
 const NAMESAKE_COUNT = 120;
 const NEIGHBOUR_KM = 35;
-/** A name that scores this much is taken as typed, with no search for typos. */
+/** A name that scores this much comes before any correction of it. */
 const CONVINCING_SCORE = 6;
+/** One that scores this much is not corrected at all. */
+const CERTAIN_SCORE = 8;
 /** Guesses this far below the best are noise. */
 const WIDEST_GAP = 3.5;
 
@@ -33,6 +36,11 @@ function mistypedNames({ names }: Atlas, typed: string): Hit[] {
   });
   return bestFirst(hits).slice(0, UNFINISHED_COUNT);
 }
+
+const mistypedStarts = ({ names }: Atlas, typed: string): Hit[] =>
+  names
+    .nearStarts(typed)
+    .flatMap(({ key, cost }) => (cost <= 1 ? raisedBy(-1 - 2 * cost, names.startingWith(key, 1)) : []));
 
 /** "Tuscany" or "Portugal" offers its main cities. */
 function mainCities({ areas, settlements }: Atlas, key: string): Hit[] {
@@ -64,6 +72,9 @@ function asOneName(atlas: Atlas, text: string): Hit[] {
   ];
 }
 
+const isCalled = ({ keys }: Area, key: string, unfinished: boolean): boolean =>
+  unfinished ? keys.some((own) => own.startsWith(key)) : keys.includes(key);
+
 /** Whether the words name, in any order, the place's country, region, county or a city beside it. */
 function locator(atlas: Atlas, words: string[]): (place: Settlement) => boolean {
   const phrases = words.map((_, start) =>
@@ -75,11 +86,11 @@ function locator(atlas: Atlas, words: string[]): (place: Settlement) => boolean 
   );
 
   return (place) => {
-    const areaKeys = atlas.areas.around(place).flatMap((area) => area?.keys ?? []);
+    const areas = atlas.areas.around(place);
     const fitsFrom = (start: number): boolean =>
       phrases[start]?.some(
         ({ key, end, cities }) =>
-          (areaKeys.some((areaKey) => (end === words.length ? areaKey.startsWith(key) : areaKey === key)) ||
+          (areas.some((area) => area && isCalled(area, key, end === words.length)) ||
             cities.some((city) => kmBetween(place, city) < NEIGHBOUR_KM)) &&
           fitsFrom(end),
       ) ?? true;
@@ -119,36 +130,42 @@ function asLocatedName(
 
 const topScore = (hits: Hit[]): number => hits.reduce((top, { score }) => Math.max(top, score), 0);
 
+/** What the text may be a slip for, given the best score that it has as typed. */
+function corrections(atlas: Atlas, typed: string, best: number): Hit[] {
+  if (best >= CERTAIN_SCORE) return [];
+  const isSomeonesName = atlas.names.exactly(typed).some(({ kind }) => kind === NameKind.own);
+  const most = best >= CONVINCING_SCORE ? best - 0.1 : Infinity;
+  return [...new Set([typed, keyOf(anyAscii(typed))])]
+    .flatMap((key) => [...mistypedNames(atlas, key), ...mistypedStarts(atlas, key)])
+    .map((hit) => ({ ...hit, score: Math.min(most, hit.score - (isSomeonesName ? 0.8 : 0)) }));
+}
+
 /** What a query may mean, best first. One place may come up more than once. */
 export function searchHits(atlas: Atlas, query: string): Hit[] {
   // A postcode or a district's number says nothing that the name does not.
   const words = wordsOf(query).filter((word) => !/^\d+$/.test(word));
   if (words.length === 0 || words.length > LONGEST_NAME_WORDS + LONGEST_QUALIFIER_WORDS) return [];
 
+  const wholly = (name: string[]): Hit[] => wholeNames(atlas, keysOfWords(name));
   const hits = [
-    ...asOneName(atlas, query),
-    ...asLocatedName(atlas, words, (name) => wholeNames(atlas, keysOfWords(name))),
+    ...[query, ...withInitialSpelledOut(words)].flatMap((text) => asOneName(atlas, text)),
+    ...asLocatedName(atlas, words, wholly),
   ];
   if (hits.length === 0) {
-    const latin = anyAscii(words.join(' '));
+    const reworded = [inLatinLetters(words.join(' ')), withoutDescription(words)];
     hits.push(
-      ...(keyOf(latin) && keyOf(latin) !== keyOf(query) ? asOneName(atlas, latin) : []),
+      ...reworded.flatMap((text) =>
+        keyOf(text) && keyOf(text) !== keyOf(query) ? asOneName(atlas, text) : [],
+      ),
       ...asLocatedName(atlas, words, (name, qualifier) =>
         atlas.areas.named(qualifier.join('')).length > 0 ? mistypedNames(atlas, name.join('')) : [],
       ),
     );
   }
-  const best = topScore(hits);
-  if (best < CONVINCING_SCORE) {
-    const isSomeonesName = atlas.names.exactly(words.join('')).some(({ kind }) => kind === NameKind.own);
-    const keys = new Set([words.join(''), keyOf(anyAscii(words.join('')))]);
-    hits.push(
-      ...raisedBy(
-        isSomeonesName ? -0.8 : 0,
-        [...keys].flatMap((key) => mistypedNames(atlas, key)),
-      ),
-    );
-  }
+  // "Bali Ubud"
+  if (words.length > 1 && words[0]!.length > 3 && atlas.areas.named(words[0]!).length > 0)
+    hits.push(...raisedBy(-1, asLocatedName(atlas, [...words.slice(1), words[0]!], wholly)));
+  hits.push(...corrections(atlas, words.join(''), topScore(hits)));
 
   const least = topScore(hits) - WIDEST_GAP;
   return bestFirst(

@@ -35,35 +35,44 @@ const budgetFor = (length: number): number => (length < 4 ? 0 : length < 6 ? 1 :
 
 export type TypoFinder = (typed: string) => { key: string; cost: number }[];
 
+function addTo<Value>(lists: Map<string, Value[]>, name: string, value: Value): void {
+  if (!lists.get(name)?.push(value)) lists.set(name, [value]);
+}
+
 /** Returns the function that finds the keys that a mistyped one may stand for. */
 export function typoFinder(keys: Iterable<string>): TypoFinder {
-  const byLength: { keys: string[]; bits: number[]; initials: number[] }[] = [];
-  for (const key of new Set(keys)) {
-    const shelf = (byLength[key.length] ??= { keys: [], bits: [], initials: [] });
-    shelf.keys.push(key);
-    shelf.bits.push(letterBits(key));
-    shelf.initials.push(key.charCodeAt(0));
+  const known = new Set(keys);
+  const byInitialAndLength = new Map<string, { key: string; bits: number }[]>();
+  const byRest = new Map<string, string[]>();
+  for (const key of known) {
+    addTo(byInitialAndLength, key[0]! + key.length, { key, bits: letterBits(key) });
+    addTo(byRest, key.slice(1), key);
   }
 
   return (typed) => {
     const found: ReturnType<TypoFinder> = [];
-    const fullBudget = budgetFor(typed.length);
-    if (fullBudget === 0) return found;
-    const typedBits = letterBits(typed);
-    const initial = typed.charCodeAt(0);
-    for (const { keys, bits, initials } of byLength
-      .slice(typed.length - 2, typed.length + 3)
-      .filter(Boolean)) {
-      for (let at = 0; at < bits.length; at++) {
-        // Several slips are forgiven only where the first letter is right.
-        const budget = initials[at] === initial ? fullBudget : 1;
-        const edits = Math.floor(budget);
-        if (!hasAtMostBits(bits[at]! & ~typedBits, edits) || !hasAtMostBits(typedBits & ~bits[at]!, edits))
-          continue;
-        const cost = editCost(typed, keys[at]!, budget);
-        if (cost > 0 && cost < Infinity) found.push({ key: keys[at]!, cost });
-      }
+    const budget = budgetFor(typed.length);
+    if (budget === 0) return found;
+    function weigh(key: string, most: number): void {
+      const cost = editCost(typed, key, most);
+      if (cost > 0 && cost < Infinity) found.push({ key, cost });
     }
+
+    const typedBits = letterBits(typed);
+    const edits = Math.floor(budget);
+    for (let length = typed.length - edits; length <= typed.length + edits; length++)
+      for (const { key, bits } of byInitialAndLength.get(typed[0]! + length) ?? [])
+        if (hasAtMostBits(bits & ~typedBits, edits) && hasAtMostBits(typedBits & ~bits, edits))
+          weigh(key, budget);
+
+    // A first letter that is wrong, missing, extra or swapped must be the only slip.
+    const rest = typed.slice(1);
+    const others = [
+      ...(byRest.get(rest) ?? []),
+      ...(byRest.get(typed) ?? []),
+      ...[rest, typed[1]! + typed[0]! + typed.slice(2)].filter((key) => known.has(key)),
+    ];
+    for (const key of others) if (key[0] !== typed[0]) weigh(key, 1);
     return found;
   };
 }
