@@ -13,6 +13,11 @@ export async function collectProblems(context: BrowserContext, problems: string[
     reportError(new Error('Content policy: ' + event.violatedDirective + ' blocked ' + event.blockedURI + ' in ' + event.sourceFile)))`);
 }
 
+export const giveSession = (context: BrowserContext, { hostname }: URL, token: string) =>
+  context.addCookies([
+    { name: 'session', value: token, domain: hostname, path: '/api', httpOnly: true, sameSite: 'Strict' },
+  ]);
+
 export async function openApp(
   context: BrowserContext,
   url: URL,
@@ -21,18 +26,7 @@ export async function openApp(
 ) {
   await context.setExtraHTTPHeaders({ 'x-forwarded-for': madeUpAddress() });
   if (today) await context.clock.setSystemTime(`${today}T12:00:00Z`);
-  if (person) {
-    await context.addCookies([
-      {
-        name: 'session',
-        value: person.token,
-        domain: url.hostname,
-        path: '/api',
-        httpOnly: true,
-        sameSite: 'Strict',
-      },
-    ]);
-  }
+  if (person) await giveSession(context, url, person.token);
   const page = await context.newPage();
   await page.goto(url.href);
   return page;

@@ -8,7 +8,8 @@ import { queryKeys } from '@/api/query-keys';
 const PAUSE_MS = 250;
 const SHORTEST_QUERY = 2;
 
-interface PlaceSearch {
+export interface PlaceSearchState {
+  text: string;
   /** Whether enough has been typed to search. */
   active: boolean;
   /** Whether `results` are still those of earlier text. */
@@ -18,7 +19,7 @@ interface PlaceSearch {
   retry: () => void;
 }
 
-export function usePlaceSearch(typed: string): PlaceSearch {
+export function usePlaceSearch(typed: string): PlaceSearchState {
   const text = typed.trim();
   const [asked, setAsked] = useState('');
   const [askAfterPause] = useState(() => debounce(setAsked, PAUSE_MS));
@@ -39,6 +40,7 @@ export function usePlaceSearch(typed: string): PlaceSearch {
   });
 
   return {
+    text,
     active: text.length >= SHORTEST_QUERY,
     behind: text !== asked || isFetching,
     results: data,

@@ -6,6 +6,7 @@ import { venueKey } from '@timeline/core/tips/venue-key';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Aside } from '@/components/aside';
 import { Chip, ChipRow } from '@/components/chip';
 import { Icon } from '@/components/icon';
 import { InlineError } from '@/components/inline-error';
@@ -14,7 +15,7 @@ import { ListRow } from '@/components/list-row';
 import { RoundButton } from '@/components/round-button';
 import { themed } from '@/theme/themed';
 import { space } from '@/theme/tokens';
-import { Aside } from '@/components/aside';
+import { AgreementNote } from './agreement';
 import { CategoryChips } from './category-chips';
 
 interface Props {
@@ -70,11 +71,7 @@ export function DraftRow({ index, draft, venues, own, onChange }: Props): ReactE
           <InlineError message={problem} />
           {updates && <Aside icon="edit-2" text={t('tips.paste.updates')} />}
           {likeliest?.venueKey === key ? (
-            <Aside
-              icon="star"
-              tone={likeliest.agreed ? 'amberText' : 'secondary'}
-              text={t('tips.form.joins', { count: likeliest.friendCount })}
-            />
+            <AgreementNote venue={likeliest} />
           ) : (
             likeliest && (
               <ChipRow>

@@ -2,9 +2,9 @@ import type { Place } from '@timeline/core/places/schemas';
 import { hasHiddenPlanIn } from '@timeline/core/tips/own-trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Aside } from '@/components/aside';
 import { useFriends } from '@/friends/use-friends';
 import { useOwnPlans } from '@/plans/use-own-plans';
-import { Aside } from '@/components/aside';
 
 /** Warns, before a tip is written, that it reaches the friends from whom a plan there is hidden. */
 export function HiddenTripNote({ place }: { place: Place }): ReactElement | null {

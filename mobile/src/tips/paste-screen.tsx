@@ -41,8 +41,9 @@ export function PasteScreen(): ReactElement {
     if (!place) return setProblem({ city: t('tips.paste.noCity') });
     try {
       const places = readPastedList(text);
-      setProblem(places.length > 0 ? {} : { list: t('tips.paste.empty') });
-      if (places.length > 0) setDrafts(draftsFrom(places, venues, ownThere));
+      if (places.length === 0) return setProblem({ list: t('tips.paste.empty') });
+      setProblem({});
+      setDrafts(draftsFrom(places, venues, ownThere));
     } catch (error) {
       setProblem({ list: errorMessage(error) });
     }

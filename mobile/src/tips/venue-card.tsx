@@ -9,7 +9,7 @@ import { Tappable } from '@/components/tappable';
 import { haptics } from '@/theme/motion';
 import { themed, useColours } from '@/theme/themed';
 import { corner, size, space } from '@/theme/tokens';
-import { AgreementBadge } from './agreement-badge';
+import { AgreementBadge } from './agreement';
 import { setShortlisted } from './tip-edits';
 import type { CityGuide } from './use-city-guide';
 import { VenueDetail } from './venue-detail';
@@ -40,7 +40,7 @@ export function VenueCard({ venue, guide, open, onToggle }: Props): ReactElement
             <AppText weight="strong" style={styles.words}>
               {venue.name}
             </AppText>
-            {venue.agreed && <AgreementBadge label={t('tips.friendCount', { count: venue.friendCount })} />}
+            {venue.agreed && <AgreementBadge count={venue.friendCount} />}
           </View>
           <View style={styles.byline}>
             <Faces people={voices.map((voice) => voice.person)} size={24} ground={ground} />

@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Span } from '@timeline/core/spans';
 import type { Venue } from '@timeline/core/tips/schemas';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { SearchInput } from '@/components/input';
+import { LongList } from '@/components/long-list';
 import { useListPadding } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
@@ -21,8 +21,7 @@ import { VenueCard } from './venue-card';
 import { type VenueFilter, VenueFilters, venuesUnder } from './venue-filters';
 
 const SEARCH_FROM = 16;
-/** As on phones. The web's default is twice this, and every mounted card is measured at each step of a scroll. */
-const DRAW_AHEAD = 250;
+const CARD_HEIGHT = 90;
 
 interface Props {
   place: { id: string };
@@ -49,8 +48,7 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
   const guide = query.data;
   const [open, toggle] = useOpenVenues();
   const [filter, setFilter] = useState<VenueFilter>(friendId ? 'friend' : 'all');
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
   const venues = guide
     ? matching(venuesUnder(filter, guide, friendId), search, (venue) => searchText(venue, guide))
     : [];
@@ -81,9 +79,7 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
         {(loaded) =>
           loaded.venues.length > 0 && (
             <>
-              {loaded.venues.length >= SEARCH_FROM && (
-                <SearchInput label={t('tips.filter.search')} value={typed} onChangeText={setTyped} />
-              )}
+              {(loaded.venues.length >= SEARCH_FROM || search !== '') && <VenueSearch onSearch={setSearch} />}
               <VenueFilters guide={loaded} friendId={friendId} value={filter} onChange={setFilter} />
               {venues.length === 0 && (
                 <AppText tone="secondary" centred style={styles.noMatch}>
@@ -98,29 +94,41 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
   );
 
   return (
-    <FlashList
+    <LongList
       testID="venue-list"
-      data={venues}
-      drawDistance={DRAW_AHEAD}
-      keyExtractor={(venue) => venue.venueKey}
-      getItemType={(venue) => (venue.agreed ? 'agreed' : 'plain')}
-      renderItem={({ item }) => (
+      items={venues}
+      keyOf={(venue) => venue.venueKey}
+      usualHeight={CARD_HEIGHT}
+      renderItem={(venue) => (
         <View style={styles.item}>
-          <VenueCard venue={item} guide={guide!} open={open.has(item.venueKey)} onToggle={toggle} />
+          <VenueCard venue={venue} guide={guide!} open={open.has(venue.venueKey)} onToggle={toggle} />
         </View>
       )}
-      ListHeaderComponent={top}
-      ListFooterComponent={
+      header={top}
+      footer={
         <View style={styles.around}>
           {guide && !guide.venues.some((venue) => venue.friendCount > 0) && (
             <NoTips guide={guide} days={days} />
           )}
         </View>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={padding}
+    />
+  );
+}
+
+/** Keeps the text to itself, so that a keystroke draws only the box and the list follows. */
+function VenueSearch({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  return (
+    <SearchInput
+      label={t('tips.filter.search')}
+      value={typed}
+      onChangeText={(text) => {
+        setTyped(text);
+        startTransition(() => onSearch(text));
+      }}
     />
   );
 }

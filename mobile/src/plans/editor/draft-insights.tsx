@@ -4,7 +4,7 @@ import { shorteningsFor, withShortenings } from '@timeline/core/plans/making-roo
 import { outlookOf } from '@timeline/core/plans/outlook';
 import type { OwnPlanList } from '@timeline/core/plans/schemas';
 import { type Span, spanOf } from '@timeline/core/spans';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/auth/profile';
@@ -27,16 +27,29 @@ interface Props extends Pick<UseFormReturn<Draft>, 'control' | 'setValue' | 'tri
   basis: Basis;
 }
 
-/** Everything that follows from the city, dates and audience. No keystroke renders it again. */
-export const DraftInsights = memo(Insights);
+/** Everything that follows from the city, dates and audience. Text never renders it again, and a typed day only later. */
+export function DraftInsights(props: Props): ReactElement {
+  const days = useWatch({ control: props.control, name: ['startDate', 'endDate'] });
+  const [startDate, endDate] = useDeferredValue(days);
+  return <InsightsOfDays {...props} {...{ startDate, endDate }} />;
+}
 
-function Insights({ own, basis, control, setValue, trigger, givingWay, onGivingWay }: Props): ReactElement {
+const InsightsOfDays = memo(Insights);
+
+function Insights({
+  own,
+  basis,
+  control,
+  setValue,
+  trigger,
+  givingWay,
+  onGivingWay,
+  startDate,
+  endDate,
+}: Props & Pick<Draft, keyof Span>): ReactElement {
   const { t } = useTranslation();
   const { id: ownerId } = useProfile();
-  const [kind, place, startDate, endDate, sharing] = useWatch({
-    control,
-    name: ['kind', 'place', 'startDate', 'endDate', 'sharing'],
-  });
+  const [kind, place, sharing] = useWatch({ control, name: ['kind', 'place', 'sharing'] });
   const { planId, returnPlanId } = basis;
 
   const dated = place && startDate && (endDate || kind === 'chapter');
