@@ -1,22 +1,12 @@
-import {
-  type CSSProperties,
-  Fragment,
-  type ReactElement,
-  type ReactNode,
-  startTransition,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type CSSProperties, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { LongListProps } from './long-list';
 
 const BRANCHES = 16;
-const ROWS_IN_LEAF = 3;
-const ROWS_AT_FIRST = 9;
+const ROWS_AT_FIRST = 8;
 /** More rows than any list holds. A fixed tree keeps rows in place as the list's length changes. */
-const WHOLE = ROWS_IN_LEAF * BRANCHES ** 4;
-const DRAW_AHEAD = '1200px 0px';
+const WHOLE = BRANCHES ** 4;
+const DRAW_AHEAD = '600px 0px';
 
 /**
  * FlashList measures every row inside each scroll event, which costs a browser its frames. Here rows flow
@@ -50,10 +40,7 @@ interface StretchProps<Item> extends Pick<LongListProps<Item>, 'items' | 'render
 }
 
 function Rows<Item>({ from, size, ...list }: StretchProps<Item>): ReactNode {
-  if (size === ROWS_IN_LEAF)
-    return list.items
-      .slice(from, from + size)
-      .map((item, index) => <Fragment key={index}>{list.renderItem(item)}</Fragment>);
+  if (size === 1) return list.renderItem(list.items[from]!);
   const step = size / BRANCHES;
   return Array.from({ length: BRANCHES }, (_, branch) => from + branch * step)
     .filter((start) => start < list.items.length)
@@ -73,7 +60,8 @@ function Stretch<Item>(props: StretchProps<Item>): ReactElement {
         // A covered screen has no size, and keeps its rows for the way back.
         if (boundingClientRect.width === 0) return;
         const seen = { near: isIntersecting, rowHeight: boundingClientRect.height / count };
-        startTransition(() => setSight((before) => (before.near === seen.near ? before : seen)));
+        // Not a transition: while frames are busy one would wait, and the view would scroll into a blank.
+        setSight((before) => (before.near === seen.near ? before : seen));
       },
       { root: scroller.current, rootMargin: DRAW_AHEAD },
     );

@@ -2,12 +2,10 @@ import type { Place } from '@timeline/core/places/schemas';
 import type { Span } from '@timeline/core/spans';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Unreachable } from '@/api/errors';
-import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
+import { GuideView } from './guide-view';
 import { NoTips } from './no-tips';
 import { useCityGuide } from './use-city-guide';
 import { useOpenVenues } from './use-open-venues';
@@ -45,29 +43,23 @@ export function BestTips({ place, days }: Props): ReactElement {
         )
       }
     >
-      {!query.data && query.error instanceof Unreachable ? (
-        <AppText size="secondary" tone="secondary">
-          {t('tips.empty.offline', { city: place.name })}
-        </AppText>
-      ) : (
-        <QueryView query={query}>
-          {(guide) =>
-            best.length === 0 ? (
-              <NoTips guide={guide} days={days} />
-            ) : (
-              best.map((venue) => (
-                <VenueCard
-                  key={venue.venueKey}
-                  venue={venue}
-                  guide={guide}
-                  open={open.has(venue.venueKey)}
-                  onToggle={toggle}
-                />
-              ))
-            )
-          }
-        </QueryView>
-      )}
+      <GuideView query={query}>
+        {(guide) =>
+          best.length === 0 ? (
+            <NoTips guide={guide} days={days} />
+          ) : (
+            best.map((venue) => (
+              <VenueCard
+                key={venue.venueKey}
+                venue={venue}
+                guide={guide}
+                open={open.has(venue.venueKey)}
+                onToggle={toggle}
+              />
+            ))
+          )
+        }
+      </GuideView>
       <Sheet
         open={seeingAll}
         onClose={() => setSeeingAll(false)}

@@ -5,13 +5,13 @@ import { FloatingButton } from '@/components/floating-button';
 import { Page } from '@/components/page';
 import { RoundButton } from '@/components/round-button';
 import { whereabouts } from '@/places/place-words';
-import { useCityTips } from './use-tips';
+import { useCityOfAddress } from './use-city';
 import { VenueList } from './venue-list';
 
 export function CityScreen(): ReactElement {
   const { t } = useTranslation();
   const { placeId, by } = useLocalSearchParams<{ placeId: string; by?: string }>();
-  const place = useCityTips(placeId).data?.place;
+  const place = useCityOfAddress();
   return (
     <Page
       back

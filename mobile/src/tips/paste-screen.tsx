@@ -20,7 +20,7 @@ import { newId } from '@/utils/new-id';
 import { DraftRow } from './draft-row';
 import { HiddenTripNote } from './hidden-trip-note';
 import { confirmEdit } from './tip-edits';
-import { useFormCity } from './use-form-city';
+import { useFormCity } from './use-city';
 import { useCityTips, useOwnTips } from './use-tips';
 
 const NONE: never[] = [];

@@ -38,7 +38,7 @@ export const tips = {
     title: 'No tips for {{city}} yet',
     ask: 'Ask a friend who knows the city.',
     first: 'When a friend adds a favourite place there, it shows here.',
-    offline: 'Tips for {{city}} need a connection. They will load when you are back online.',
+    offline: 'These tips will load when you are back online.',
   },
   hiddenTrip: 'Your plan in {{city}} is hidden from some friends. They will still see your tip.',
   tab: {

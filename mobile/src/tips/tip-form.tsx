@@ -17,7 +17,7 @@ import { newId } from '@/utils/new-id';
 import { HiddenTripNote } from './hidden-trip-note';
 import { TipDetails, type TipFields, tipFieldsSchema } from './tip-details';
 import { confirmEdit } from './tip-edits';
-import { useFormCity } from './use-form-city';
+import { useFormCity } from './use-city';
 import { useTipMatch } from './use-tip-match';
 
 export interface PlacedTip {

@@ -9,7 +9,8 @@ export function useFirstFew<Item>(
 ): [readonly Item[], ReactElement | null] {
   const { t } = useTranslation();
   const [all, setAll] = useState(false);
-  if (all || items.length <= few) return [items, null];
+  // A button that hides one item takes as much room as the item.
+  if (all || items.length <= few + 1) return [items, null];
   const button = (
     <Button
       small

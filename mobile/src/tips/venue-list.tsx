@@ -13,6 +13,7 @@ import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { space } from '@/theme/tokens';
 import { matching } from '@/utils/matching';
+import { GuideView } from './guide-view';
 import { NoTips } from './no-tips';
 import { TipCountsLine } from './tip-counts';
 import { type CityGuide, useCityGuide } from './use-city-guide';
@@ -53,6 +54,7 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
     ? matching(venuesUnder(filter, guide, friendId), search, (venue) => searchText(venue, guide))
     : [];
 
+  const Loaded = header ? GuideView : QueryView<CityGuide>;
   const top = (
     <View style={styles.top}>
       {!!header && (
@@ -75,7 +77,7 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
           </Section>
         </>
       )}
-      <QueryView query={query}>
+      <Loaded query={query}>
         {(loaded) =>
           loaded.venues.length > 0 && (
             <>
@@ -89,7 +91,7 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
             </>
           )
         }
-      </QueryView>
+      </Loaded>
     </View>
   );
 
