@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@timeline/core/days';
+import { router } from 'expo-router';
 import { AppState, Platform } from 'react-native';
 import { forgetSession, useAccount } from '@/auth/session';
 import { openApp, press } from '@/testing/app';
@@ -97,8 +98,9 @@ test('permission is asked once there is a friend, and after a refusal alerts sho
 
   await ping(ana, ben, 'welcome');
   await runBackgroundTask();
-  await openApp(null, '/alerts');
-  await screen.findAllByText(/Welcome back!/);
+  await openApp(null, '/friends');
+  await screen.findByText('Welcome back!');
+  act(() => router.navigate('/alerts'));
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   expect([centre.timesAsked, shown()]).toEqual([1, []]);
 });

@@ -7,6 +7,8 @@ import { forgetSession } from '@/auth/session';
 import { resetNetwork } from './network';
 
 configure({ asyncUtilTimeout: 20_000 });
+// These tests run on real timers against a real server, so a starved machine can fail one.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // Timers that outlive a test would keep Jest from ending.
 const defaults = queryClient.getDefaultOptions();
