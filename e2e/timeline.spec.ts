@@ -150,7 +150,7 @@ test('on a desktop, keys and the wheel reach every row and day, and a plan opens
     .getByRole('dialog', { name: 'Ben' })
     .getByRole('button', { name: /Lisbon/ })
     .press('Enter');
-  await expect(page.getByRole('complementary')).toContainText('Plan a trip there too');
+  await expect(page.getByRole('complementary')).toContainText('Ben’s trip');
 
   await page.mouse.move(600, 500);
   await page.mouse.wheel(0, 300);
@@ -159,6 +159,29 @@ test('on a desktop, keys and the wheel reach every row and day, and a plan opens
   await page.mouse.wheel(0, 2000);
   await expect.poll(async () => (await scrolled(page)).x).toBeGreaterThan(start.x + 1500);
   expect((await scrolled(page)).y).toBe(300);
+});
+
+test('a swipe scrolls the rows under the pinned one, and taps land on the row now there', async ({
+  person,
+  visit,
+}) => {
+  const { ana } = await circle(person, 20);
+  await befriend(ana, await person({ name: 'Zoe', home: 'Seoul' }));
+  const page = await visit(ana, '/', { hasTouch: true });
+  await expect(rowOf(page, 'Ben')).toBeVisible();
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, y?: number) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 200, y }] : [] });
+  await expect(async () => {
+    await touch('touchStart', 760);
+    for (let y = 700; y > 0; y -= 100) await touch('touchMove', y);
+    await touch('touchEnd');
+    await expect(sentencesOf(page, 'Zoe')).toBeInViewport({ ratio: 1, timeout: 1_000 });
+  }).toPass();
+  await expectIn(rowOf(page, 'Zoe'), 'name').toEqual(['Zoe']);
+  await expectIn(rowOf(page, 'You'), 'labels').toContain('Lisbon');
+  await rowOf(page, 'Zoe').click();
+  await expect(page.getByRole('dialog', { name: 'Seoul' })).toContainText('Zoe’s home');
 });
 
 test('large text grows the rows, on a small dark screen with reduced motion', async ({ person, visit }) => {

@@ -83,7 +83,7 @@ test('tapping a date says who is where, and tapping a trip opens it', async () =
   await press('Close');
 
   tapAt('row', xIn(2));
-  expect(await screen.findByRole('button', { name: 'Plan a trip there too' })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Ben’s trip/)).toBeOnTheScreen();
 });
 
 test('dragging across the own row starts a trip on those days', async () => {

@@ -55,8 +55,9 @@ function paintCaption(easel: Easel, caption: Caption, x: number, y: number, slid
   const font = fontOf(caption);
   if (easel.font !== font) pen.font = easel.font = font;
   const spare = caption.width - lineOf(pen, font, caption.text)!.width;
-  // A held label goes closer to the names before it gives up any letters.
-  const inset = caption.centred ? spare / 2 : Math.min(slid, Math.max(spare, slid - SQUEEZE, 0));
+  // A held label goes closer to the names if that saves its last letters.
+  const squeezed = slid > spare && slid - SQUEEZE <= spare && spare >= 0;
+  const inset = caption.centred ? spare / 2 : squeezed ? spare : slid;
   const line = lineOf(pen, font, caption.text, caption.centred ? Infinity : caption.width - inset + LEEWAY);
   if (!line) return;
   pen.fillStyle = caption.colour;
