@@ -85,6 +85,22 @@ test('a trip added offline shows as pending, and syncs on reconnecting', async (
   await expect.poll(() => stored(page, 'queue:')).toEqual([]);
 });
 
+test('a saved trip stays in view when the connection goes before fresh data arrives', async ({
+  circle: { page },
+}) => {
+  line = async () => {};
+  await page.route(/\/api\/(plans|timeline)(\?|$)/, (route) => line(route));
+  const refreshing = page.waitForRequest('**/api/plans');
+  await addTrip(page, 'Lisbon', days(0, 4));
+  await refreshing;
+  // A second sync starts while the first is still waiting for its answers.
+  line = (route) => route.abort();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await page.waitForTimeout(1_000);
+  await expect(ownRow(page)).toHaveAccessibleName(/Lisbon/);
+  expect(await stored(page, 'queue:')).toHaveLength(1);
+});
+
 test('the last synced timeline shows before any request answers', async ({ circle: { page } }) => {
   await page.route('**/api/**', () => {});
   await page.reload();

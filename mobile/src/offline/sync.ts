@@ -48,9 +48,14 @@ async function sendWaiting(accountId: string): Promise<Queue> {
   return [...answered, ...queue.filter(({ state }) => state === 'sent')];
 }
 
+let refreshes = 0;
+
 async function settle(accountId: string, edits: Queue): Promise<void> {
   if (edits.length === 0 || !isSignedIn(accountId)) return;
+  const refresh = ++refreshes;
   await refreshAfter(edits);
+  // A later refresh cancels this one, which then resolves with old data. That one settles these edits too.
+  if (refresh !== refreshes) return;
   await saveCache();
   const shown = new Set(edits.map(({ id }) => id));
   await updateQueue(accountId, (queue) =>
