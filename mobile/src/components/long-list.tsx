@@ -2,13 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export interface LongListProps<Item> {
+/** As on phones. The web's default is twice this, and every mounted row is measured at each step of a scroll. */
+const DRAW_AHEAD = 250;
+
+interface Props<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   /** A row's view is reused for other items, so it must hold no state of its own. */
   renderItem: (item: Item) => ReactElement;
-  /** Stands in for rows that have yet to be drawn. */
-  usualHeight: number;
   header?: ReactElement | null;
   footer?: ReactElement | null;
   contentContainerStyle?: StyleProp<ViewStyle>;
@@ -24,11 +25,12 @@ export function LongList<Item>({
   footer,
   contentContainerStyle,
   testID,
-}: LongListProps<Item>): ReactElement {
+}: Props<Item>): ReactElement {
   return (
     <FlashList
       testID={testID}
       data={items}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}

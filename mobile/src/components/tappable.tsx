@@ -1,13 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import {
-  Animated,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '@/theme/motion';
+import { press } from '@/theme/tokens';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -16,10 +10,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** Browsers press only buttons with the space bar. */
-const SPACE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
-
-/** Anything that can be pressed. It springs to 0.97, or only dims under reduced motion. */
+/** Anything that can be pressed. It shrinks a little, or only dims under reduced motion. */
 export function Tappable({
   style,
   role = 'button',
@@ -34,21 +25,14 @@ export function Tappable({
       toValue,
       speed: 40,
       bounciness: 4,
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     }).start();
   const from1To = (end: number): Animated.AnimatedInterpolation<number> =>
     pressed.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
 
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    (event.currentTarget as HTMLElement).click();
-  };
-
   return (
     <AnimatedPressable
       role={role}
-      {...(Platform.OS === 'web' && SPACE_ROLES.includes(role) && { onKeyDown })}
       {...props}
       onPressIn={(event) => {
         springTo(1);
@@ -60,8 +44,8 @@ export function Tappable({
       }}
       style={[
         style,
-        { opacity: props.disabled ? 0.5 : from1To(0.8) },
-        !still && { transform: [{ scale: from1To(0.97) }] },
+        { opacity: props.disabled ? press.disabledOpacity : from1To(press.opacity) },
+        !still && { transform: [{ scale: from1To(press.scale) }] },
       ]}
     />
   );

@@ -14,8 +14,6 @@ import { recentPlaces, timelinePlaces } from './known-places';
 import { whereabouts } from './place-words';
 import type { PlaceSearchState } from './use-place-search';
 
-const ROW_HEIGHT = 66;
-
 interface Props extends PlaceSearchState {
   onPick: (place: PlaceResult) => void;
 }
@@ -51,7 +49,6 @@ export function PlaceList({ text, active, behind, results, error, retry, onPick 
     <LongList
       items={shown}
       keyOf={(place) => place.id}
-      usualHeight={ROW_HEIGHT}
       contentContainerStyle={styles.list}
       header={failure || null}
       footer={failure || shown.length > 0 ? null : active && behind ? <Spinner /> : nothing}

@@ -80,4 +80,6 @@ export const typeScale = {
   grid: { fontSize: 12, lineHeight: 16, fontFamily: typeface.regular },
 } as const;
 
+export const press = { scale: 0.97, opacity: 0.8, disabledOpacity: 0.5 };
+
 export const SHEET_MS = 240;

@@ -22,7 +22,6 @@ import { VenueCard } from './venue-card';
 import { type VenueFilter, VenueFilters, venuesUnder } from './venue-filters';
 
 const SEARCH_FROM = 16;
-const CARD_HEIGHT = 90;
 
 interface Props {
   place: { id: string };
@@ -100,7 +99,6 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
       testID="venue-list"
       items={venues}
       keyOf={(venue) => venue.venueKey}
-      usualHeight={CARD_HEIGHT}
       renderItem={(venue) => (
         <View style={styles.item}>
           <VenueCard venue={venue} guide={guide!} open={open.has(venue.venueKey)} onToggle={toggle} />

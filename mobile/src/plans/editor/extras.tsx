@@ -1,7 +1,7 @@
 import { LIMITS } from '@timeline/core/limits';
 import { arrivalTimeSchema, flightNumberSchema } from '@timeline/core/plans/arrival';
 import type { Draft } from '@timeline/core/plans/draft';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { type Control, useController, type UseFormTrigger, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -59,7 +59,7 @@ export function Extras({ control, trigger }: Props): ReactElement {
 
 function Summary({ control, onPress }: Pick<Props, 'control'> & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [time, flight, note] = useWatch({ control, name: FIELDS });
+  const [time, flight, note] = useDeferredValue(useWatch({ control, name: FIELDS }));
   const { errors } = useFormState({ control, name: FIELDS });
   const error = FIELDS.map((name) => errors[name]?.message).find(Boolean);
   const arrival = arrivalInWords({

@@ -20,7 +20,8 @@ export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlanList 
     mode: 'onTouched',
   });
   const { control, setValue, trigger } = form;
-  const { isDirty, isValid, submitCount } = useFormState({ control });
+  // Not `isValid`, which would check the whole form at each keystroke.
+  const { isDirty, errors, submitCount } = useFormState({ control });
   const [kind, place] = useWatch({ control, name: ['kind', 'place'] });
   const [givingWay, onGivingWay] = useState<string[]>([]);
   const { basis, save, busy, error, canRetry } = useSaving(opening, givingWay, (values) =>
@@ -31,7 +32,7 @@ export function PlanForm({ opening, own }: { opening: Opening; own: OwnPlanList 
     <FormPage
       title={t(basis.seen ? 'plans.editor.editTitle' : 'plans.editor.newTitle')}
       dirty={isDirty}
-      error={submitCount > 0 && !isValid ? t('plans.editor.checkForm') : error}
+      error={submitCount > 0 && Object.keys(errors).length > 0 ? t('plans.editor.checkForm') : error}
       footer={
         <Button
           label={canRetry ? t('common.retry') : t(`plans.editor.save.${kind}`)}
