@@ -178,3 +178,14 @@ for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu', 'Europe/Berlin
     await expect(page.getByText('Sat 27 Mar – Mon 5 Apr · 10 days')).toBeVisible();
   });
 }
+
+test('a trip needs its last day, and a chapter does not', async ({ person, visit }) => {
+  const page = await visit(await person());
+  await button(page, 'Add a plan').click();
+  await fillPlan(page, 'Lisbon', day(0));
+  await button(page, 'Save trip').click();
+  await expect(page.getByText('Choose the last day.')).toBeVisible();
+  await expect(page.getByText(/^Check what is marked/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Chapter' }).click();
+  await expect(page.getByText(/^Check what is marked/)).toBeHidden();
+});

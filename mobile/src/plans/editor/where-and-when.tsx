@@ -12,7 +12,7 @@ import { InputPair } from '@/components/input-pair';
 
 export function WhereAndWhen({ control }: { control: Control<Draft> }): ReactElement {
   const { t } = useTranslation();
-  const kind = useController({ control, name: 'kind' }).field;
+  const kind = useController({ control, name: 'kind', rules: { deps: ['endDate'] } }).field;
   const place = useController({ control, name: 'place' });
   const start = useController({ control, name: 'startDate' });
   const end = useController({ control, name: 'endDate' });
