@@ -47,12 +47,14 @@ export function PlaceList({ text, active, behind, results, error, retry, onPick 
 
   return (
     <LongList
-      items={shown}
-      keyOf={(place) => place.id}
+      data={shown}
+      keyExtractor={(place) => place.id}
       contentContainerStyle={styles.list}
-      header={failure || null}
-      footer={failure || shown.length > 0 ? null : active && behind ? <Spinner /> : nothing}
-      renderItem={(place) => <PlaceRow place={place} recent={!found && isRecent(place)} onPick={onPick} />}
+      ListHeaderComponent={failure || null}
+      ListEmptyComponent={failure ? null : active && behind ? <Spinner /> : nothing}
+      renderItem={({ item: place }) => (
+        <PlaceRow place={place} recent={!found && isRecent(place)} onPick={onPick} />
+      )}
     />
   );
 }

@@ -97,15 +97,15 @@ function CityList({ place, days, header, friendId }: Props): ReactElement {
   return (
     <LongList
       testID="venue-list"
-      items={venues}
-      keyOf={(venue) => venue.venueKey}
-      renderItem={(venue) => (
+      data={venues}
+      keyExtractor={(venue) => venue.venueKey}
+      renderItem={({ item: venue }) => (
         <View style={styles.item}>
           <VenueCard venue={venue} guide={guide!} open={open.has(venue.venueKey)} onToggle={toggle} />
         </View>
       )}
-      header={top}
-      footer={
+      ListHeaderComponent={top}
+      ListFooterComponent={
         <View style={styles.around}>
           {guide && !guide.venues.some((venue) => venue.friendCount > 0) && (
             <NoTips guide={guide} days={days} />
